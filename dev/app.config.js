@@ -1,0 +1,1 @@
+module.exports = { name: 'Chalkline preview', slug: 'chalkline-preview', platforms: ['web'] };

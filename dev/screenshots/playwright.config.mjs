@@ -1,0 +1,10 @@
+import { defineConfig } from '@playwright/test';
+import { baseConfig } from '../browser/baseConfig.mjs';
+
+export default defineConfig(baseConfig, {
+    testDir: 'scenes',
+    testMatch: '*.mjs',
+    fullyParallel: true,
+    use: { deviceScaleFactor: 2 },
+    projects: [{ name: 'en' }, { name: 'de', use: { locale: 'de-DE', viewport: { width: 360, height: 640 } } }],
+});

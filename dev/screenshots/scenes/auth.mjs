@@ -1,0 +1,20 @@
+import { LOGINS } from '../../demo/logins.mjs';
+import { defineScene } from '../scene.mjs';
+
+defineScene('sign-in', async (app) => {
+    await app.expectText(app.t('auth.tagline'));
+    await app.capture('auth-sign-in');
+    await app.pressControl(app.t('auth.signIn'));
+    await app.capture('auth-sign-in-invalid');
+    await app.submitSignIn('nobody', 'any password');
+    await app.expectText(app.t('errors.codes.account_inactive'));
+    await app.capture('auth-sign-in-refused');
+});
+
+defineScene('more and sign-out', async (app) => {
+    await app.signIn(LOGINS.lead);
+    await app.pressControl(app.t('common.tabs.More'), 'tab');
+    await app.capture('more');
+    await app.pressText(app.t('auth.signOut.action'));
+    await app.capture('more-sign-out');
+});

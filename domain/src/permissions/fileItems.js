@@ -1,0 +1,5 @@
+import { hasLeadRights } from './roles.js';
+
+export function canEditFileItem(user, project, fileItem) {
+    return fileItem.createdBy === user.id || hasLeadRights(user, project);
+}

@@ -1,0 +1,5 @@
+import { isAdmin } from './roles.js';
+
+export function canManageUsers(user) {
+    return isAdmin(user);
+}

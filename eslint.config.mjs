@@ -1,0 +1,58 @@
+import { defineConfig, globalIgnores } from 'eslint/config';
+import expoConfig from 'eslint-config-expo/flat.js';
+import globals from 'globals';
+
+const listMobileDirectories = (...names) => names.map((name) => `./mobile/src/${name}`);
+
+// Imports point one way. Each zone names what `target` must not import.
+const importZones = [
+    { target: ['./domain', './server', './mobile'], from: ['./dev', './tests'] },
+    { target: './domain', from: ['./server', './mobile'] },
+    { target: './server', from: './mobile' },
+    { target: './mobile', from: './server' },
+    {
+        target: listMobileDirectories('api', 'runtime', 'storage', 'stores', 'sync'),
+        from: listMobileDirectories('components', 'hooks', 'navigation', 'screens', 'services'),
+    },
+    { target: listMobileDirectories('components', 'hooks'), from: listMobileDirectories('screens', 'services') },
+    {
+        target: listMobileDirectories('components', 'screens'),
+        from: listMobileDirectories('api', 'services', 'storage', 'sync'),
+    },
+    { target: './server/src/features/*/queries.js', from: './server/src/features/*/{service,routes}.js' },
+    { target: './server/src/features/*/routes.js', from: './server/src/features/*/queries.js' },
+];
+
+export default defineConfig([
+    globalIgnores(['.data', '**/.expo', '**/dist', 'mobile/android', 'mobile/ios']),
+    expoConfig,
+    {
+        languageOptions: { ecmaVersion: 'latest' },
+        settings: {
+            // This resolver reads the `exports` of packages. It checks no types.
+            'import/resolver': { typescript: { extensions: ['.js', '.jsx', '.mjs', '.json'] } },
+        },
+        rules: {
+            curly: 'error',
+            eqeqeq: ['error', 'always'],
+            'no-nested-ternary': 'error',
+            'no-unused-vars': ['error', { argsIgnorePattern: '^_', ignoreRestSiblings: true }],
+            'prefer-const': 'error',
+            'max-lines': ['error', { max: 300 }],
+            'import/named': 'error',
+            'import/no-restricted-paths': ['error', { basePath: import.meta.dirname, zones: importZones }],
+            'import/order': [
+                'error',
+                {
+                    alphabetize: { order: 'asc', caseInsensitive: true },
+                    groups: ['builtin', ['external', 'internal'], 'parent', ['sibling', 'index']],
+                },
+            ],
+        },
+    },
+    {
+        files: ['server/**', 'dev/**', 'tests/**', 'benchmarks/**', '.ci/**', '**/test/**', '**/*.config.*'],
+        languageOptions: { globals: globals.node },
+    },
+    { files: ['tests/**', '**/test/**'], languageOptions: { globals: globals.jest } },
+]);

@@ -1,0 +1,63 @@
+import { createResponseError, NetworkError } from './errors';
+import { REQUEST_TIMEOUT_MS } from './http';
+
+function parseJsonBody(text) {
+    try {
+        return JSON.parse(text);
+    } catch {
+        throw new NetworkError('The upload response is not JSON');
+    }
+}
+
+/** Moves files between the phone's disk and the server. `onProgress` receives a fraction from 0 to 1. */
+export function createTransfers({ files, clock, serverUrl }, client) {
+    // A transfer may take any time, and is aborted only after `timeoutMs` without progress.
+    async function runTransfer(startTransfer, { url, onProgress, timeoutMs = REQUEST_TIMEOUT_MS, ...options }) {
+        if (client.signal.aborted) {
+            throw new NetworkError('The client is closed');
+        }
+        const abortController = new AbortController();
+        const abortTransfer = () => abortController.abort();
+        let timer = clock.setTimeout(abortTransfer, timeoutMs);
+        client.signal.addEventListener('abort', abortTransfer);
+
+        function handleProgress(fraction) {
+            clock.clearTimeout(timer);
+            timer = clock.setTimeout(abortTransfer, timeoutMs);
+            onProgress?.(fraction);
+        }
+
+        try {
+            return await startTransfer({
+                ...options,
+                url: serverUrl + url,
+                signal: abortController.signal,
+                onProgress: handleProgress,
+            });
+        } catch (error) {
+            throw new NetworkError(`The transfer failed with ${error.name}`);
+        } finally {
+            clock.clearTimeout(timer);
+            client.signal.removeEventListener('abort', abortTransfer);
+        }
+    }
+
+    return {
+        /** Posts the file at `path` and the text `fields` to `url` as multipart. Returns the JSON body. */
+        uploadFile(options) {
+            return client.sendAuthorized(async (headers) => {
+                const response = await runTransfer(files.uploadFile, { ...options, headers });
+                const body = parseJsonBody(response.body);
+                if (response.status >= 300) {
+                    throw createResponseError(response.status, body);
+                }
+                return body;
+            });
+        },
+
+        /** Saves the body of `url` at `path`. */
+        downloadFile(options) {
+            return client.sendAuthorized((headers) => runTransfer(files.downloadFile, { ...options, headers }));
+        },
+    };
+}

@@ -1,0 +1,29 @@
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../constants/theme';
+import { AppText } from './AppText';
+import { Button } from './Button';
+import { Illustration } from './Illustration';
+
+/** `action` holds the Button props of the next step. */
+export function EmptyState({ icon, title, message, action }) {
+    return (
+        <View style={styles.container}>
+            <Illustration icon={icon} />
+            <View style={styles.text}>
+                <AppText variant="heading" role="heading" centered>
+                    {title}
+                </AppText>
+                <AppText secondary centered>
+                    {message}
+                </AppText>
+            </View>
+            {action && <Button variant="secondary" style={styles.button} {...action} />}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    container: { alignItems: 'center', gap: spacing.xl, paddingHorizontal: spacing.xl, paddingVertical: 40 },
+    text: { gap: 6 },
+    button: { minWidth: 196 },
+});

@@ -1,0 +1,44 @@
+import { listStatusSteps } from '@chalkline/domain/defects';
+import { buildPhotoWrites } from './photoWrites';
+import { useWorkspace } from './useWorkspace';
+
+function buildStatusWrites(defect, targetStatus) {
+    const { reopenCount } = defect;
+    return listStatusSteps(defect.status, targetStatus).map((status) => ({
+        op: 'update',
+        collection: 'defects',
+        docId: defect.id,
+        payload: { status, reopenCount },
+        localFields: { reopenCount: status === 'open' ? reopenCount + 1 : reopenCount },
+    }));
+}
+
+async function buildCommentWrites(workspace, defect, { id, text, photos }) {
+    if (text === '' && photos.length === 0) {
+        return [];
+    }
+    return [
+        ...(await buildPhotoWrites(workspace, defect.projectId, photos)),
+        {
+            op: 'create',
+            collection: 'defectEvents',
+            docId: id,
+            payload: { defectId: defect.id, type: 'comment', text, photoIds: photos.map((photo) => photo.id) },
+            localFields: {
+                projectId: defect.projectId,
+                userId: workspace.userId,
+                changes: {},
+                at: workspace.serverClock.getTimestamp(),
+            },
+        },
+    ];
+}
+
+/** Returns `saveProgress(defect, { status, comment })`. The comment is its own item, so it survives a refused status. */
+export function useDefectProgress() {
+    const workspace = useWorkspace();
+    return async function saveProgress(defect, { status, comment }) {
+        const commentWrites = comment ? await buildCommentWrites(workspace, defect, comment) : [];
+        await workspace.saveWrites([...commentWrites, ...(status ? buildStatusWrites(defect, status) : [])]);
+    };
+}

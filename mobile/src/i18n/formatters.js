@@ -1,0 +1,44 @@
+import { countDaysBetween, getLocalDate } from '@chalkline/domain/dates';
+import { TZDate } from '@date-fns/tz';
+import { format } from 'date-fns/format';
+import { de } from 'date-fns/locale/de';
+import { enGB } from 'date-fns/locale/en-GB';
+import { parseISO } from 'date-fns/parseISO';
+
+export const DATE_LOCALES = { en: enGB, de };
+
+/** Formats in the reader's `language` and the organization's `timeZone`. Patterns are under `common.formats`. */
+export function createFormatters({ t, language, timeZone, getNow }) {
+    const getToday = () => getLocalDate(getNow(), timeZone);
+
+    function applyPattern(date, patternName) {
+        return format(date, t(`common.formats.${patternName}`), { locale: DATE_LOCALES[language] });
+    }
+
+    /** Formats a `YYYY-MM-DD` day, which is the same day in every zone. Another year is always named. */
+    function formatDate(isoDate, patternName = 'dayMonth') {
+        const isThisYear = isoDate.slice(0, 4) === getToday().slice(0, 4);
+        return applyPattern(parseISO(isoDate), isThisYear ? patternName : 'dayMonthYear');
+    }
+
+    function formatTime(instant) {
+        return applyPattern(new TZDate(new Date(instant), timeZone), 'time');
+    }
+
+    /** "Today", "Yesterday", "Tomorrow" or "Tue 5 Jan". */
+    function formatRelativeDate(isoDate) {
+        const relativeKeys = { [-1]: 'common.yesterday', 0: 'common.today', 1: 'common.tomorrow' };
+        const key = relativeKeys[countDaysBetween(getToday(), isoDate)];
+        return key ? t(key) : formatDate(isoDate, 'weekdayDayMonth');
+    }
+
+    function formatDateTime(instant) {
+        return `${formatRelativeDate(getLocalDate(instant, timeZone))} ${formatTime(instant)}`;
+    }
+
+    function formatNumber(value, options) {
+        return new Intl.NumberFormat(language, options).format(value);
+    }
+
+    return { getToday, applyPattern, formatDate, formatTime, formatRelativeDate, formatDateTime, formatNumber };
+}

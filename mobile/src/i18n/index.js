@@ -1,0 +1,20 @@
+// Hermes has no Intl.PluralRules, which i18next needs.
+import 'intl-pluralrules';
+import { LOCALES } from '@chalkline/domain/users';
+import { createInstance } from 'i18next';
+import { de } from './locales/de';
+import { en } from './locales/en';
+
+export const LANGUAGE_NAMES = { en: 'English', de: 'Deutsch' };
+
+export function createI18n(preferredLanguageCodes) {
+    const i18n = createInstance();
+    i18n.init({
+        lng: preferredLanguageCodes.find((code) => LOCALES.includes(code)) ?? 'en',
+        fallbackLng: 'en',
+        resources: { en: { translation: en }, de: { translation: de } },
+        interpolation: { escapeValue: false },
+        initAsync: false,
+    });
+    return i18n;
+}

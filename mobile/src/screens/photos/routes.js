@@ -1,0 +1,3 @@
+import { PhotoViewerScreen } from './PhotoViewerScreen';
+
+export const photoRoutes = [{ name: 'PhotoViewer', component: PhotoViewerScreen }];

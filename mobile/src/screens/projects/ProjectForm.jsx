@@ -1,0 +1,106 @@
+import { PROJECT_STATUSES } from '@chalkline/domain/projects';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { BottomBar } from '../../components/BottomBar';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { CheckboxField } from '../../components/form/CheckboxField';
+import { ChoiceField } from '../../components/form/ChoiceField';
+import { DateField } from '../../components/form/DateField';
+import { FormContent } from '../../components/form/FormContent';
+import { LeaveGuard } from '../../components/form/LeaveGuard';
+import { TextField } from '../../components/form/TextField';
+import { Header } from '../../components/Header';
+import { Screen } from '../../components/Screen';
+import { SectionHeader } from '../../components/SectionHeader';
+import { spacing } from '../../constants/theme';
+import { useAction } from '../../hooks/useAction';
+import { useDraftForm } from '../../hooks/useDraftForm';
+import { useProjects } from '../../hooks/useProjects';
+import { showSuccess } from '../../utils/feedback';
+import { projectFormSchema, toFormValues } from './projectFormValues';
+import { ProjectTeamFields } from './ProjectTeamFields';
+
+/** `onSave(values, baseValues)` queues the write. */
+export function ProjectForm({ title, draft, project, onSave }) {
+    const { t } = useTranslation();
+    const navigation = useNavigation();
+    const { data: projects = [] } = useProjects();
+    const form = useDraftForm({ draft, schema: projectFormSchema, initialValues: toFormValues(project) });
+    const getFieldProps = (name) => ({ control: form.control, name, label: t(`projects.fields.${name}`) });
+
+    const save = useAction(
+        form.handleSubmit(async (values) => {
+            if (
+                values.number !== '' &&
+                projects.some(({ id, number }) => number === values.number && id !== values.id)
+            ) {
+                form.setError('number', { message: 'duplicate' }, { shouldFocus: true });
+                return;
+            }
+            await onSave(values, projectFormSchema.parse(form.baseValues));
+            await form.removeDraft();
+            showSuccess(t('projects.form.saved'));
+            navigation.goBack();
+        }),
+    );
+
+    return (
+        <Screen>
+            <Header leading="close" title={title} subtitle={project.name} />
+            <FormContent>
+                <Card>
+                    <TextField {...getFieldProps('name')} />
+                    <TextField
+                        {...getFieldProps('number')}
+                        hint={t('projects.form.numberHint')}
+                        autoCapitalize="characters"
+                        autoCorrect={false}
+                    />
+                    <TextField {...getFieldProps('client')} autoCapitalize="words" />
+                    <ChoiceField
+                        {...getFieldProps('status')}
+                        options={PROJECT_STATUSES.map((value) => ({ value, label: t(`projects.status.${value}`) }))}
+                    />
+                </Card>
+                <SectionHeader title={t('projects.team')} />
+                <Card>
+                    <ProjectTeamFields control={form.control} />
+                </Card>
+                <SectionHeader title={t('projects.schedule')} />
+                <Card>
+                    <DateField {...getFieldProps('startDate')} />
+                    <DateField {...getFieldProps('endDate')} optional />
+                </Card>
+                <SectionHeader title={t('projects.site')} />
+                <Card>
+                    <TextField {...getFieldProps('address')} autoComplete="street-address" />
+                    <View style={styles.row}>
+                        <TextField
+                            {...getFieldProps('lat')}
+                            keyboardType="numbers-and-punctuation"
+                            style={styles.column}
+                        />
+                        <TextField
+                            {...getFieldProps('lng')}
+                            keyboardType="numbers-and-punctuation"
+                            style={styles.column}
+                        />
+                    </View>
+                    <TextField {...getFieldProps('geofenceRadiusM')} inputMode="numeric" />
+                    <CheckboxField {...getFieldProps('locationCheckRequired')} />
+                </Card>
+            </FormContent>
+            <BottomBar>
+                <Button icon="check" label={t('common.save')} isBusy={save.isPending} onPress={() => save.run()} />
+            </BottomBar>
+            <LeaveGuard form={form} />
+        </Screen>
+    );
+}
+
+const styles = StyleSheet.create({
+    row: { flexDirection: 'row', gap: spacing.md },
+    column: { flex: 1 },
+});

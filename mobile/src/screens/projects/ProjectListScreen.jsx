@@ -1,0 +1,107 @@
+import { canManageProjects } from '@chalkline/domain/permissions/projects';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { Header } from '../../components/Header';
+import { NoResults } from '../../components/NoResults';
+import { Pill } from '../../components/Pill';
+import { PillRow } from '../../components/PillRow';
+import { RecordList } from '../../components/RecordList';
+import { Screen } from '../../components/Screen';
+import { SearchField } from '../../components/SearchField';
+import { useAction } from '../../hooks/useAction';
+import { useProjects } from '../../hooks/useProjects';
+import { useCurrentUser, useWorkspace } from '../../hooks/useWorkspace';
+import { matchesSearch } from '../../utils/search';
+import { ProjectCard } from './ProjectCard';
+
+const STATUS_FILTERS = ['current', 'active', 'planned', 'paused', 'completed'];
+const DEFAULT_FILTER = { status: 'current', searchText: '' };
+
+function matchesFilter(project, { status, searchText }) {
+    const hasStatus = status === 'current' ? project.status !== 'completed' : project.status === status;
+    return hasStatus && matchesSearch(searchText, [project.name, project.number, project.address, project.client]);
+}
+
+function NoProjects({ onCreate }) {
+    const { t } = useTranslation();
+    const syncNow = useAction(useWorkspace().sync.syncNow);
+    const action = onCreate
+        ? { label: t('projects.empty.create'), icon: 'plus', onPress: onCreate }
+        : {
+              label: t('projects.empty.checkAgain'),
+              icon: 'refresh-cw',
+              isBusy: syncNow.isPending,
+              onPress: () => syncNow.run(),
+          };
+    return (
+        <EmptyState
+            title={t('projects.empty.title')}
+            message={onCreate ? t('projects.empty.adminMessage') : t('projects.empty.message')}
+            action={action}
+        />
+    );
+}
+
+export function ProjectListScreen({ navigation }) {
+    const { t } = useTranslation();
+    const query = useProjects();
+    const [filter, setFilter] = useState(DEFAULT_FILTER);
+    const hasProjects = query.data?.length > 0;
+    const openNewProject = canManageProjects(useCurrentUser()) ? () => navigation.navigate('NewProject') : null;
+
+    const statusPills = (
+        <PillRow>
+            {STATUS_FILTERS.map((status) => (
+                <Pill
+                    key={status}
+                    label={t(`projects.status.${status}`)}
+                    isSelected={status === filter.status}
+                    onPress={() => setFilter({ ...filter, status })}
+                />
+            ))}
+        </PillRow>
+    );
+
+    return (
+        <Screen>
+            <Header
+                leading="none"
+                title={t('common.tabs.Projects')}
+                actions={
+                    openNewProject && (
+                        <Button
+                            compact
+                            variant="white"
+                            icon="plus"
+                            label={t('projects.new')}
+                            onPress={openNewProject}
+                        />
+                    )
+                }
+            >
+                {hasProjects && (
+                    <SearchField
+                        placeholder={t('projects.search')}
+                        value={filter.searchText}
+                        onChangeText={(searchText) => setFilter({ ...filter, searchText })}
+                    />
+                )}
+            </Header>
+            <RecordList
+                query={query}
+                items={query.data?.filter((project) => matchesFilter(project, filter))}
+                header={hasProjects ? statusPills : null}
+                renderItem={(project) => <ProjectCard project={project} />}
+                emptyState={
+                    hasProjects ? (
+                        <NoResults onReset={() => setFilter(DEFAULT_FILTER)} />
+                    ) : (
+                        <NoProjects onCreate={openNewProject} />
+                    )
+                }
+            />
+        </Screen>
+    );
+}

@@ -1,0 +1,24 @@
+import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
+import pLimit from 'p-limit';
+
+async function openDatabase(name) {
+    const database = await openDatabaseAsync(name);
+    await database.execAsync('PRAGMA journal_mode = WAL');
+    // Calls share one connection, so a concurrent call would join an open transaction.
+    const runExclusively = pLimit(1);
+
+    async function runStatements(statements) {
+        for (const [sql, parameters = []] of statements) {
+            await database.runAsync(sql, parameters);
+        }
+    }
+
+    return {
+        query: (sql, parameters = []) => runExclusively(() => database.getAllAsync(sql, parameters)),
+        /** Runs `[sql, parameters]` statements in one transaction. */
+        runBatch: (statements) => runExclusively(() => database.withTransactionAsync(() => runStatements(statements))),
+        close: () => runExclusively(() => database.closeAsync()),
+    };
+}
+
+export const databases = { openDatabase, deleteDatabase: (name) => deleteDatabaseAsync(name) };

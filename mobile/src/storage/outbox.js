@@ -1,0 +1,102 @@
+import pLimit from 'p-limit';
+import { createEmitter } from '../utils/emitter';
+import { buildItems, buildPendingState, includeDependents } from './outboxItems';
+import { openOutboxStorage } from './outboxStorage';
+
+const MAX_ATTEMPTS = 10;
+const FAILED_STATES = ['refused', 'exhausted', 'unreadable'];
+const REQUEUED_FIELDS = { state: 'waiting', attempts: 0, lastError: null };
+
+function describeError({ code = 'unknown', details }) {
+    return { code, details };
+}
+
+/**
+ * The queue of unsent writes. An item is 'waiting', 'uploaded' (an upload whose record is still queued),
+ * 'refused' by the server, 'exhausted' after MAX_ATTEMPTS, or 'unreadable'.
+ */
+export async function openOutbox({ keyValueStorage, createId }, { userId, records, serverClock }) {
+    const storage = await openOutboxStorage(keyValueStorage, userId);
+    const { listItems, listItemsByDocId, findItem } = storage;
+    const changes = createEmitter();
+    const runExclusively = pLimit(1);
+
+    function listDependencies(item) {
+        return item.dependsOn.map(findItem).filter(Boolean);
+    }
+
+    /** Returns `item` if it failed, or else the failed item that it needs. */
+    function findFailedItem(item) {
+        return FAILED_STATES.includes(item.state) ? item : listDependencies(item).map(findFailedItem).find(Boolean);
+    }
+
+    async function publishChanges(changedItems, options) {
+        const states = changedItems
+            .filter((item) => item.collection && item.op !== 'upload')
+            .map((item) => {
+                const recordItems = listItemsByDocId(item.docId).filter(
+                    ({ collection }) => collection === item.collection,
+                );
+                return buildPendingState(item, recordItems, findFailedItem);
+            });
+        await records.savePendingStates(states, options);
+        changes.emit();
+    }
+
+    function updateItems(items, getChanges) {
+        return runExclusively(async () => {
+            // An item may have been discarded while its request was under way.
+            const currentItems = items
+                .map(({ id }) => findItem(id))
+                .filter((item) => item && item.state !== 'unreadable');
+            if (currentItems.length > 0) {
+                await storage.saveItems(currentItems.map((item) => ({ ...item, ...getChanges(item) })));
+                await publishChanges(includeDependents(listItems(), currentItems));
+            }
+        });
+    }
+
+    function enqueueWrites(writes) {
+        return runExclusively(async () => {
+            const items = buildItems(writes, { createId, listItemsByDocId, time: serverClock.now() });
+            await storage.appendItems(items);
+            await publishChanges(items);
+        });
+    }
+
+    /** Removes `items` and the uploads that no other item needs. Returns those uploads. */
+    function removeItems(items) {
+        return runExclusively(async () => {
+            const removedIds = new Set(items.map((item) => item.id));
+            const neededIds = new Set(listItems().flatMap((item) => (removedIds.has(item.id) ? [] : item.dependsOn)));
+            const uploads = [...new Set(items.flatMap(listDependencies))].filter(
+                (item) => item.op === 'upload' && !neededIds.has(item.id),
+            );
+            await storage.removeItems([...items, ...uploads]);
+            await publishChanges(items);
+            return uploads;
+        });
+    }
+
+    await publishChanges(listItems(), { replaceAll: true });
+
+    return {
+        listItems,
+        listDependencies,
+        findFailedItem,
+        enqueueWrites,
+        removeItems,
+        discardItems: (items) => removeItems(includeDependents(listItems(), items)),
+        requeueItems: (items) => updateItems(items, () => REQUEUED_FIELDS),
+        markUploaded: (item, storageKey) => updateItems([item], () => ({ state: 'uploaded', storageKey })),
+        markRefused: (item, error) =>
+            updateItems([item], () => ({ state: 'refused', lastError: describeError(error) })),
+        recordFailedAttempt: (items, error) =>
+            updateItems(items, ({ attempts }) => ({
+                state: attempts + 1 < MAX_ATTEMPTS ? 'waiting' : 'exhausted',
+                attempts: attempts + 1,
+                lastError: describeError(error),
+            })),
+        subscribe: changes.subscribe,
+    };
+}

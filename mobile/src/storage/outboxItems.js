@@ -1,0 +1,83 @@
+function listStrings(value) {
+    if (typeof value === 'string') {
+        return [value];
+    }
+    return value && typeof value === 'object' ? Object.values(value).flatMap(listStrings) : [];
+}
+
+/**
+ * Converts the writes of one user action to Outbox items. A write has:
+ *
+ * - `op`, `collection`, `docId`, `payload`: what the server receives
+ * - `localFields`: what the server will add, such as the author; shown until it answers, and never sent
+ * - `mediaKeys`: the local media keys in `payload`; each is uploaded first and replaced by its storage key
+ * - `orderKey`: writes that share it are sent in order; by default those of one record
+ *
+ * An item depends on every queued create or upload whose id it mentions.
+ */
+export function buildItems(writes, { createId, time, listItemsByDocId }) {
+    const groupId = createId();
+    const items = [];
+
+    function addItem({ op, collection, docId, payload = {}, localFields = {}, orderKey = docId }) {
+        const mentionedIds = new Set([docId, ...listStrings(payload)]);
+        const earlierItems = [...[...mentionedIds].flatMap(listItemsByDocId), ...items];
+        const dependencies = earlierItems.filter(
+            (item) => mentionedIds.has(item.docId) && ['create', 'upload'].includes(item.op),
+        );
+        // A second tap on Save repeats a create or upload that is already queued.
+        if (dependencies.some((item) => item.docId === docId && item.op === op)) {
+            return;
+        }
+        items.push({
+            id: createId(),
+            groupId,
+            op,
+            collection,
+            docId,
+            payload,
+            localFields,
+            orderKey,
+            dependsOn: dependencies.map((item) => item.id),
+            // Distinct times keep the events of one action in order in a history.
+            updatedAt: new Date(time + items.length).toISOString(),
+            state: 'waiting',
+            attempts: 0,
+            lastError: null,
+        });
+    }
+
+    for (const write of writes) {
+        write.mediaKeys?.forEach((mediaKey) =>
+            addItem({ op: 'upload', collection: write.collection, docId: mediaKey }),
+        );
+        addItem(write);
+    }
+    return items;
+}
+
+/** Returns `rootItems` and every item that needs one of them, directly or not. `items` is in queue order. */
+export function includeDependents(items, rootItems) {
+    const ids = new Set(rootItems.map((item) => item.id));
+    for (const item of items) {
+        if (item.dependsOn.some((id) => ids.has(id))) {
+            ids.add(item.id);
+        }
+    }
+    return items.filter((item) => ids.has(item.id));
+}
+
+/** Folds one record's queued `items` into the state that reads apply over its synced data. */
+export function buildPendingState({ collection, docId }, items, findFailedItem) {
+    // A refused create stays readable. A refused update or delete gives way to the server's state.
+    const appliedItems = items.filter((item) => item.op === 'create' || item.state !== 'refused');
+    const hasOperation = (op) => appliedItems.some((item) => item.op === op);
+    const syncState = items.some(findFailedItem) ? 'failed' : 'pending';
+    return {
+        collection,
+        id: docId,
+        op: ['delete', 'create'].find(hasOperation) ?? 'update',
+        fields: Object.assign({ id: docId }, ...appliedItems.flatMap((item) => [item.payload, item.localFields])),
+        syncState: items.length > 0 ? syncState : null,
+    };
+}

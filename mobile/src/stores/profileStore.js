@@ -1,0 +1,24 @@
+import { hasFields, pickChangedFields } from '@chalkline/domain/changes';
+import { createStore } from 'zustand/vanilla';
+
+export function getProfileKey(userId) {
+    return `profile/${userId}`;
+}
+
+/** The signed-in `{ user, organization }`, kept on disk so that the app opens offline. */
+export function createProfileStore(keyValueStorage, initialProfile) {
+    const store = createStore(() => initialProfile);
+
+    async function saveProfile(values) {
+        const changes = pickChangedFields(store.getState(), values);
+        if (hasFields(changes)) {
+            await keyValueStorage.setItem(
+                getProfileKey(initialProfile.user.id),
+                JSON.stringify({ ...store.getState(), ...changes }),
+            );
+            store.setState(changes);
+        }
+    }
+
+    return { ...store, saveProfile };
+}

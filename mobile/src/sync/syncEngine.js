@@ -1,0 +1,151 @@
+import { isRequestError } from '../api/errors';
+import { createSocket } from '../api/socket';
+import { MEDIA_COLLECTIONS } from '../storage/queries/media';
+import { touchesCollections } from '../storage/recordStore';
+import { refreshOfflineMedia } from './downloads';
+import { pullChanges } from './pull';
+import { pushItems } from './push';
+import { createRetryLoop } from './retryLoop';
+import { listUnsentChanges } from './unsentChanges';
+import { uploadFiles } from './uploads';
+
+const SESSION_ENDED_CLOSE_CODE = 4401;
+
+/**
+ * Schedules three independent loops, so that a small write never waits behind a file:
+ * records (post, then pull; the two never overlap), uploads and downloads.
+ */
+export function createSyncEngine(services, context) {
+    const { client, outbox, records, syncStore, onPulled } = context;
+    const loopOptions = { clock: services.clock, onError: reportUnexpectedError };
+    const recordLoop = createRetryLoop(exchangeRecords, loopOptions);
+    const uploadLoop = createRetryLoop(sendFiles, loopOptions);
+    const downloadLoop = createRetryLoop(fetchFiles, loopOptions);
+    const loops = [recordLoop, uploadLoop, downloadLoop];
+    // The socket only hints at changes. Records always arrive through a pull, so a gap in it loses nothing.
+    const socket = createSocket(services, client, {
+        onOpen: runAllLoops,
+        onFrame: (frame) => frame.type === 'sync:changed' && recordLoop.run(),
+        onClose: (code) => code === SESSION_ENDED_CLOSE_CODE && recordLoop.run(),
+    });
+    let forcedRunCount = 0;
+    const subscriptions = [
+        outbox.subscribe(publishUnsentChanges),
+        records.subscribe((changed) => touchesCollections(changed, MEDIA_COLLECTIONS) && downloadLoop.run()),
+    ];
+
+    function reportUnexpectedError(error) {
+        if (!isRequestError(error)) {
+            services.crashReporter.reportError(error);
+        }
+    }
+
+    function publishUnsentChanges() {
+        syncStore.setState({ unsentChanges: listUnsentChanges(outbox) });
+    }
+
+    function shouldTryNetwork() {
+        return syncStore.getState().isOnline || forcedRunCount > 0;
+    }
+
+    function createAttemptCheck(isDue) {
+        return () => isDue && syncStore.getState().isOnline && !client.signal.aborted;
+    }
+
+    async function requeueExhaustedItems(items) {
+        if (items.length > 0) {
+            await outbox.requeueItems(items);
+            sendQueuedItems();
+        }
+    }
+
+    async function exchangeRecords({ isDue }) {
+        if (!shouldTryNetwork()) {
+            return;
+        }
+        const exhaustedItems = outbox.listItems().filter((item) => item.state === 'exhausted');
+        syncStore.setState({ isSyncing: true });
+        try {
+            // A write that keeps failing must not stop the phone from receiving.
+            const pushError = await pushItems(context, createAttemptCheck(isDue)).catch((error) => error);
+            await pullChanges(context);
+            await onPulled();
+            syncStore.setState({ lastSyncAt: records.getPullState().completedAt, lastError: null });
+            await requeueExhaustedItems(exhaustedItems);
+            if (pushError) {
+                uploadLoop.run();
+                throw pushError;
+            }
+        } catch (error) {
+            syncStore.setState({ lastError: error });
+            throw error;
+        } finally {
+            syncStore.setState({ isSyncing: false });
+        }
+    }
+
+    async function sendFiles({ isDue }) {
+        if (shouldTryNetwork()) {
+            await uploadFiles(context, { countsAttempt: createAttemptCheck(isDue), onUploaded: recordLoop.run });
+        }
+    }
+
+    async function fetchFiles() {
+        if (shouldTryNetwork()) {
+            await refreshOfflineMedia(context);
+        }
+    }
+
+    function sendQueuedItems() {
+        recordLoop.run();
+        uploadLoop.run();
+    }
+
+    function runAllLoops() {
+        loops.forEach((loop) => loop.run());
+    }
+
+    function handleDeviceState(deviceState) {
+        syncStore.setState(deviceState);
+        const { isOnline, isForeground } = syncStore.getState();
+        if (isOnline && isForeground) {
+            socket.connect();
+        } else {
+            socket.disconnect();
+        }
+        runAllLoops();
+    }
+
+    async function waitUntilIdle() {
+        while (loops.some((loop) => loop.getActiveRun())) {
+            await Promise.all(loops.map((loop) => loop.getActiveRun()));
+        }
+    }
+
+    /** Tries even when the device reports no network. Resolves after the pull; files continue to transfer. */
+    function syncNow() {
+        forcedRunCount += 1;
+        runAllLoops();
+        waitUntilIdle().then(() => {
+            forcedRunCount -= 1;
+        });
+        return recordLoop.getActiveRun();
+    }
+
+    function start() {
+        subscriptions.push(
+            services.network.subscribe((isOnline) => handleDeviceState({ isOnline })),
+            services.appState.subscribe((isForeground) => handleDeviceState({ isForeground })),
+        );
+    }
+
+    async function stop() {
+        subscriptions.forEach((unsubscribe) => unsubscribe());
+        socket.disconnect();
+        client.close();
+        await Promise.all(loops.map((loop) => loop.stop()));
+    }
+
+    publishUnsentChanges();
+    return { start, stop, syncNow, sendQueuedItems, waitUntilIdle };
+}

@@ -1,0 +1,23 @@
+import { groupItemsBy } from '../utils/collections';
+
+function buildChange(outbox, id, items) {
+    const failedItem = outbox.findFailedItem(items[0]);
+    const { groupId } = failedItem ?? items[0];
+    // An action queues what it needs first, so its last write is the one that the user knows.
+    const mainItem = items.findLast((item) => item.groupId === groupId && item.op !== 'upload') ?? items[0];
+    return { id, items, mainItem, error: failedItem?.lastError ?? null };
+}
+
+/**
+ * Groups the Outbox into `{ id, items, mainItem, error }`, one per user action: a defect with its photos is one change.
+ * Items that need a failed item belong to its change.
+ */
+export function listUnsentChanges(outbox) {
+    const groups = groupItemsBy(outbox.listItems(), (item) => {
+        const failedItem = outbox.findFailedItem(item);
+        return failedItem ? `failed/${failedItem.groupId}` : `waiting/${item.groupId}`;
+    });
+    return [...groups]
+        .filter(([, items]) => items.some((item) => item.state !== 'uploaded'))
+        .map(([id, items]) => buildChange(outbox, id, items));
+}

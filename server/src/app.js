@@ -1,0 +1,48 @@
+import { NotFoundError } from '@chalkline/domain/errors';
+import { MAX_JSON_BYTES } from '@chalkline/domain/limits';
+import compression from 'compression';
+import express from 'express';
+import helmet from 'helmet';
+import { createAuthRoutes } from './features/auth/routes.js';
+import { createFileRoutes } from './features/files/routes.js';
+import { createOutboxRoutes } from './features/outbox/routes.js';
+import { createProfileRoutes } from './features/profile/routes.js';
+import { createRecordRoutes } from './features/records/routes.js';
+import { createSyncRoutes } from './features/sync/routes.js';
+import { createUserRoutes } from './features/users/routes.js';
+import { requireAccessToken } from './http/authentication.js';
+import { createErrorHandler } from './http/errorHandler.js';
+import { requireSecureTransport } from './http/transport.js';
+
+function forbidCaching(request, response, next) {
+    response.set('Cache-Control', 'no-store');
+    next();
+}
+
+export function createApp(context, transport) {
+    const app = express();
+    app.set('trust proxy', transport.isTrustedProxy);
+    app.set('etag', false);
+    app.use(helmet(), forbidCaching, requireSecureTransport(transport));
+    app.use(compression(), express.json({ limit: MAX_JSON_BYTES }));
+
+    app.get('/health', async (request, response) => {
+        await context.pool.query('SELECT 1');
+        response.json({ status: 'ok' });
+    });
+    app.use(createAuthRoutes(context));
+
+    app.use(requireAccessToken(context));
+    app.use(createSyncRoutes(context));
+    app.use(createOutboxRoutes(context));
+    app.use(createFileRoutes(context));
+    app.use(createProfileRoutes(context));
+    app.use(createUserRoutes(context));
+    app.use(createRecordRoutes(context));
+
+    app.use(() => {
+        throw new NotFoundError();
+    });
+    app.use(createErrorHandler(context.logger));
+    return app;
+}

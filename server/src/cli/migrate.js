@@ -1,0 +1,8 @@
+import { readDatabaseUrl } from '../config.js';
+import { migrateDatabase } from '../db/migrate.js';
+import { runCommand } from './runCommand.js';
+
+await runCommand(async () => {
+    const names = await migrateDatabase(readDatabaseUrl(process.env));
+    console.log(names.length > 0 ? `Applied ${names.join(', ')}` : 'The database is up to date.');
+});

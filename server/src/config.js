@@ -1,0 +1,43 @@
+import { z } from 'zod';
+
+export class ConfigurationError extends Error {}
+
+const textSchema = z.string('is not set');
+
+const databaseSchema = z.object({
+    DATABASE_URL: textSchema.regex(/^postgres(ql)?:\/\//, 'must be a postgres:// URL'),
+});
+
+const serverSchema = databaseSchema
+    .extend({
+        HOST: textSchema.default('0.0.0.0'),
+        PORT: z.coerce.number('must be a port number').int().min(0).max(65535).default(8443),
+        JWT_SECRET: textSchema.min(32, 'must have 32 or more characters'),
+        MEDIA_DIRECTORY: textSchema,
+        TLS_CERT_FILE: textSchema.optional(),
+        TLS_KEY_FILE: textSchema.optional(),
+        TRUST_PROXY: textSchema.optional(),
+    })
+    .refine((config) => (config.TLS_CERT_FILE && config.TLS_KEY_FILE) || config.TRUST_PROXY, {
+        path: ['TLS_CERT_FILE'],
+        error: 'and TLS_KEY_FILE must both be set, unless TRUST_PROXY names a TLS proxy',
+    });
+
+function parseEnvironment(schema, environment) {
+    const setVariables = Object.entries(environment).filter(([, value]) => value !== '');
+    const result = schema.safeParse(Object.fromEntries(setVariables));
+    if (!result.success) {
+        throw new ConfigurationError(
+            result.error.issues.map((issue) => `${issue.path[0]} ${issue.message}`).join('\n'),
+        );
+    }
+    return result.data;
+}
+
+export function readDatabaseUrl(environment) {
+    return parseEnvironment(databaseSchema, environment).DATABASE_URL;
+}
+
+export function readServerConfig(environment) {
+    return parseEnvironment(serverSchema, environment);
+}

@@ -1,0 +1,59 @@
+import { randomUUID } from 'node:crypto';
+import { UnauthorizedError } from '@chalkline/domain/errors';
+import { runWriteTransaction } from '../../db/transactions.js';
+import { queueSessionCheck } from '../../realtime/events.js';
+import * as queries from './queries.js';
+import { generateRefreshToken, hashToken } from './secrets.js';
+
+async function issueTokens(context, transaction, session, predecessorHash = null) {
+    const refreshToken = generateRefreshToken();
+    await queries.insertRefreshToken(transaction, {
+        sessionId: session.sessionId,
+        tokenHash: hashToken(refreshToken),
+        predecessorHash,
+    });
+    return { accessToken: await context.accessTokens.signToken(session), refreshToken };
+}
+
+async function getSessionByRefreshToken(database, tokenHash) {
+    const session = await queries.findSessionByRefreshToken(database, tokenHash);
+    if (!session) {
+        throw new UnauthorizedError('session_ended', 'The refresh token is unknown, expired or revoked');
+    }
+    return session;
+}
+
+export async function startSession(context, transaction, userId, deviceName) {
+    const session = { orgId: transaction.orgId, userId, sessionId: randomUUID() };
+    await queries.insertSession(transaction, session, deviceName);
+    return issueTokens(context, transaction, session);
+}
+
+export async function refreshSession(context, refreshToken) {
+    const tokenHash = hashToken(refreshToken);
+    const { orgId } = await getSessionByRefreshToken(context.pool, tokenHash);
+    return runWriteTransaction(context, orgId, async (transaction) => {
+        // The session may have ended while this request waited for the lock.
+        const session = await getSessionByRefreshToken(transaction, tokenHash);
+        await queries.deleteSupersededRefreshTokens(transaction, session.sessionId, tokenHash);
+        await queries.markSessionRefreshed(transaction, session.sessionId);
+        return issueTokens(context, transaction, session, tokenHash);
+    });
+}
+
+export async function logOut(context, refreshToken) {
+    const session = await queries.findSessionByRefreshToken(context.pool, hashToken(refreshToken));
+    if (session) {
+        await runWriteTransaction(context, session.orgId, (transaction) => endSession(transaction, session));
+    }
+}
+
+export async function endSession(transaction, { sessionId, userId }) {
+    await queries.deleteSession(transaction, sessionId);
+    queueSessionCheck(transaction, userId);
+}
+
+export async function endUserSessions(transaction, userId) {
+    await queries.deleteUserSessions(transaction, userId);
+    queueSessionCheck(transaction, userId);
+}

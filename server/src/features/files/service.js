@@ -1,0 +1,36 @@
+import { NotFoundError } from '@chalkline/domain/errors';
+import { idSchema } from '@chalkline/domain/validation';
+import { findCollection } from '../../collections.js';
+import { storeMediaObject } from '../../media/mediaObjects.js';
+import { writeAsActor } from '../auth/actor.js';
+import { listVisibleRecordsById } from '../records/service.js';
+import * as queries from './queries.js';
+
+export async function saveUpload(context, session, file) {
+    const media = await storeMediaObject(context.mediaStore, session.orgId, file);
+    await writeAsActor(context, session, (transaction, actor) =>
+        queries.insertMediaObject(transaction, actor.id, media),
+    );
+    return media;
+}
+
+async function canReadMedia(transaction, actor, media) {
+    if (!media.wasAttached) {
+        return media.uploadedBy === actor.id;
+    }
+    for (const { collection, recordIds } of await queries.listMediaReferences(transaction, media.storageKey)) {
+        const records = await listVisibleRecordsById(transaction, actor, findCollection(collection), recordIds);
+        if (records.length > 0) {
+            return true;
+        }
+    }
+    return false;
+}
+
+export async function getVisibleMedia(transaction, actor, storageKey) {
+    const media = idSchema.safeParse(storageKey).success && (await queries.findMediaObject(transaction, storageKey));
+    if (!media || !(await canReadMedia(transaction, actor, media))) {
+        throw new NotFoundError();
+    }
+    return media;
+}

@@ -1,0 +1,38 @@
+import { notificationUpdateSchema } from '@chalkline/domain/notifications';
+import { parseInput } from '@chalkline/domain/validation';
+import { queueRecordEvent, queueSyncHint } from '../../realtime/events.js';
+import { acceptLatestChanges } from '../outbox/lastWriteWins.js';
+import { getVisibleRow } from '../records/queries.js';
+import { recordRemovals } from '../records/service.js';
+import * as queries from './queries.js';
+
+/**
+ * Stores and sends `{ type, projectId, target, params }` to each of `userIds` except the actor, who is null in a job.
+ * `params` refers to people by id, so that no name outlives the deletion of its user.
+ */
+export async function notifyUsers(transaction, actor, userIds, notification) {
+    const recipientIds = userIds.filter((userId) => userId !== actor?.id);
+    if (recipientIds.length === 0) {
+        return;
+    }
+    const params = { ...notification.params, actorId: actor?.id ?? null };
+    for (const { id, userId } of await queries.insertNotifications(transaction, recipientIds, {
+        ...notification,
+        params,
+    })) {
+        const audience = { scope: 'user', userId };
+        queueRecordEvent(transaction, audience, { type: 'notification:new', collection: 'notifications', id });
+        queueSyncHint(transaction, audience);
+    }
+}
+
+export async function updateNotification(transaction, actor, write) {
+    const notification = await getVisibleRow(transaction, actor, queries.VISIBLE_NOTIFICATIONS_SQL, write.docId);
+    const changes = acceptLatestChanges(write, parseInput(notificationUpdateSchema, write.payload));
+    await queries.saveNotification(transaction, { ...notification, ...changes });
+}
+
+export async function removeProjectNotifications(transaction, projectId, userIds) {
+    const removals = await queries.deleteProjectNotifications(transaction, projectId, userIds);
+    await recordRemovals(transaction, 'notifications', removals);
+}

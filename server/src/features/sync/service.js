@@ -1,0 +1,64 @@
+import { collections } from '../../collections.js';
+import { getOrganization } from '../organizations/queries.js';
+import { listChangedRows, VISIBLE_TOMBSTONES_SQL } from '../records/queries.js';
+import { getRowPosition, toRecords } from '../records/service.js';
+
+const tombstones = { name: 'tombstones', visibleRecordsSql: VISIBLE_TOMBSTONES_SQL, projectField: 'projectId' };
+
+// Removals come first, so that a record which was deleted and created again ends up present.
+const sources = [tombstones, ...collections];
+
+export const SOURCE_NAMES = sources.map(({ name }) => name);
+
+function createFirstPosition(actor, since) {
+    const until = actor.organizationClock;
+    // A `since` beyond the clock comes from a database that was restored to an earlier state.
+    const isReset =
+        since !== undefined && (since > until || (actor.rightsChangedAt !== null && since < actor.rightsChangedAt));
+    const needsRemovals = since !== undefined && !isReset;
+    return { until, isReset, source: needsRemovals ? tombstones.name : collections[0].name, after: null };
+}
+
+function listGrantedProjectIds(actor, since) {
+    return actor.projects.filter(({ grantedAt }) => Date.parse(grantedAt) > Date.parse(since)).map(({ id }) => id);
+}
+
+function createEmptyLists() {
+    return Object.fromEntries(collections.map(({ name }) => [name, []]));
+}
+
+/** Reads up to `limit` changes and removals. `nextPosition` is where the next page starts, or null on the last. */
+export async function readSyncPage(transaction, actor, { since: requestedSince, cursor, limit }) {
+    const position = cursor ?? createFirstPosition(actor, requestedSince);
+    const since = position.isReset ? undefined : requestedSince;
+    const page = {
+        changes: createEmptyLists(),
+        removed: createEmptyLists(),
+        projectIds: actor.projects.map(({ id }) => id),
+        reset: position.isReset && !cursor,
+        nextSince: position.until,
+        nextPosition: null,
+    };
+    if (since === position.until) {
+        return page;
+    }
+
+    page.organization = await getOrganization(transaction);
+    const range = { since, until: position.until, grantedProjectIds: listGrantedProjectIds(actor, since) };
+    let remainingCount = limit;
+    for (const source of sources.slice(SOURCE_NAMES.indexOf(position.source))) {
+        const after = source.name === position.source ? position.after : null;
+        const rows = await listChangedRows(transaction, actor, source, { ...range, after, limit: remainingCount });
+        if (source === tombstones) {
+            rows.forEach((row) => page.removed[row.collection].push(row.recordId));
+        } else {
+            page.changes[source.name] = toRecords(source, rows);
+        }
+        remainingCount -= rows.length;
+        if (remainingCount === 0) {
+            page.nextPosition = { ...position, source: source.name, after: getRowPosition(rows.at(-1)) };
+            break;
+        }
+    }
+    return page;
+}

@@ -1,0 +1,49 @@
+import { randomUUID } from 'node:crypto';
+import { createReadStream } from 'node:fs';
+import { Readable } from 'node:stream';
+import { fileTypeFromFile } from 'file-type';
+import sharp from 'sharp';
+
+export const VARIANT_EDGES_PX = { thumbnail: 320, preview: 800 };
+
+const RASTER_TYPES = ['image/jpeg', 'image/png', 'image/webp', 'image/gif'];
+
+// The cache would keep deleted spool files open.
+sharp.cache(false);
+
+export function getObjectName(orgId, storageKey, variant = 'original') {
+    return `${orgId}/${storageKey}.${variant}`;
+}
+
+function renderVariant(input, variant) {
+    const edge = VARIANT_EDGES_PX[variant];
+    return sharp(input, { autoOrient: true, failOn: 'error' })
+        .resize(edge, edge, { fit: 'inside', withoutEnlargement: true })
+        .flatten({ background: 'white' })
+        .jpeg({ quality: 78 })
+        .toBuffer();
+}
+
+/** Returns null for an image that does not decode. It can still be stored as a document. */
+async function decodeImage(filePath) {
+    try {
+        const { autoOrient } = await sharp(filePath).metadata();
+        const preview = await renderVariant(filePath, 'preview');
+        return { ...autoOrient, variants: { preview, thumbnail: await renderVariant(preview, 'thumbnail') } };
+    } catch {
+        return null;
+    }
+}
+
+/** Types `file` (`{ path, size }`) by its content, and stores it with its image variants under a new key. */
+export async function storeMediaObject(mediaStore, orgId, file) {
+    const storageKey = randomUUID();
+    const mimeType = (await fileTypeFromFile(file.path))?.mime ?? 'application/octet-stream';
+    const image = RASTER_TYPES.includes(mimeType) ? await decodeImage(file.path) : null;
+
+    await mediaStore.putObject(getObjectName(orgId, storageKey), createReadStream(file.path));
+    for (const [variant, bytes] of Object.entries(image?.variants ?? {})) {
+        await mediaStore.putObject(getObjectName(orgId, storageKey, variant), Readable.from(bytes));
+    }
+    return { storageKey, mimeType, sizeBytes: file.size, width: image?.width ?? null, height: image?.height ?? null };
+}

@@ -1,0 +1,76 @@
+import { STATUS_CODES } from 'node:http';
+import { ForbiddenError, NotFoundError } from '@chalkline/domain/errors';
+import { WebSocketServer } from 'ws';
+import { assertSessionActive } from '../features/auth/actor.js';
+import { toApiError } from '../http/errorHandler.js';
+import { createHub } from './hub.js';
+import { startEventListener } from './listener.js';
+
+const MAX_FRAME_BYTES = 64 * 1024;
+const HEARTBEAT_INTERVAL_MS = 30_000;
+
+async function authenticateUpgrade(context, transport, request) {
+    if (!transport.acceptsRequest(request)) {
+        throw new ForbiddenError('The upgrade did not arrive as HTTPS through a trusted proxy');
+    }
+    const [path, query] = request.url.split('?');
+    if (path !== '/ws') {
+        throw new NotFoundError();
+    }
+    const session = await context.accessTokens.verifyToken(new URLSearchParams(query).get('token'));
+    await assertSessionActive(context, session);
+    return session;
+}
+
+function startHeartbeat(socket) {
+    let hasAnswered = true;
+    const timer = setInterval(() => {
+        if (!hasAnswered) {
+            socket.terminate();
+            return;
+        }
+        hasAnswered = false;
+        socket.ping();
+    }, HEARTBEAT_INTERVAL_MS);
+    socket.on('pong', () => {
+        hasAnswered = true;
+    });
+    socket.once('close', () => clearInterval(timer));
+}
+
+/** Serves `/ws` on `httpServer`. */
+export async function startRealtime(context, { httpServer, transport, databaseUrl }) {
+    const { logger } = context;
+    const hub = createHub(context);
+    const socketServer = new WebSocketServer({ noServer: true, maxPayload: MAX_FRAME_BYTES });
+    const listener = await startEventListener({
+        databaseUrl,
+        logger,
+        onEvent: hub.dispatchEvent,
+        onReconnect: hub.recoverMissedEvents,
+    });
+
+    httpServer.on('upgrade', async (request, tcpSocket, head) => {
+        tcpSocket.on('error', () => tcpSocket.destroy());
+        try {
+            const session = await authenticateUpgrade(context, transport, request);
+            socketServer.handleUpgrade(request, tcpSocket, head, (socket) => {
+                socket.on('error', (error) => logger.debug({ error }, 'Socket failed'));
+                startHeartbeat(socket);
+                hub.addConnection({ socket, session });
+            });
+        } catch (error) {
+            const { status } = toApiError(error, logger);
+            tcpSocket.end(`HTTP/1.1 ${status} ${STATUS_CODES[status]}\r\nConnection: close\r\n\r\n`);
+        }
+    });
+
+    return {
+        async stop() {
+            socketServer.close();
+            socketServer.clients.forEach((socket) => socket.terminate());
+            await listener.stop();
+            await hub.waitForDeliveries();
+        },
+    };
+}

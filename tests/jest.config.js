@@ -1,0 +1,19 @@
+const { createPlatformProject } = require('@chalkline/mobile/test/support/platformProject');
+
+function createProject(platform, directories) {
+    return {
+        ...createPlatformProject(
+            platform,
+            directories.map((name) => `<rootDir>/${name}`),
+        ),
+        setupFilesAfterEnv: ['<rootDir>/support/setup.js'],
+    };
+}
+
+module.exports = {
+    globalSetup: '<rootDir>/support/globalSetup.js',
+    globalTeardown: '<rootDir>/support/globalTeardown.js',
+    testTimeout: 180_000,
+    // The sync code is the same on both platforms, so its tests run once.
+    projects: [createProject('ios', ['screens', 'sync']), createProject('android', ['screens'])],
+};

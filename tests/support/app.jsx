@@ -1,0 +1,71 @@
+import { App } from '@chalkline/mobile/src/App';
+import { act, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+import { createPhone } from './phone';
+import { testComponents } from './testComponents';
+
+configure({ asyncUtilTimeout: 30_000 });
+
+// Sync updates the screens whenever the real server answers, which no act() call can enclose.
+const printError = console.error;
+console.error = (message, ...values) => /not wrapped in act/.test(message) || printError(message, ...values);
+
+/** Mounts the whole app on a new phone, signed in as `user` if one is given. Returns the phone. */
+export async function launchApp(user, { deviceState, ...options } = {}) {
+    const phone = createPhone({ components: testComponents, ...options });
+    phone.deviceState.setState({ ...deviceState });
+    await phone.launch();
+    if (user) {
+        await phone.signIn(user);
+    }
+    render(<App runtime={phone.runtime} />);
+    await screen.findAllByRole('heading');
+    return phone;
+}
+
+export async function restartApp(phone) {
+    phone.kill();
+    screen.unmount();
+    await phone.launch();
+    render(<App runtime={phone.runtime} />);
+    await screen.findAllByRole('heading');
+}
+
+/** Waits for the enabled control with this accessible `name`, and presses the topmost one. */
+export async function pressControl(name, role = 'button') {
+    const controls = await screen.findAllByRole(role, { name, disabled: false });
+    await act(async () => fireEvent.press(controls.at(-1)));
+}
+
+export async function fillField(label, text) {
+    const inputs = await screen.findAllByLabelText(label);
+    await act(async () => fireEvent.changeText(inputs.at(-1), text));
+}
+
+export async function expectText(text) {
+    await waitFor(() => expect(screen.getAllByText(text).at(-1)).toBeOnTheScreen());
+}
+
+export async function expectNoText(text) {
+    await waitFor(() => expect(screen.queryAllByText(text).length).toBe(0));
+}
+
+export async function openDeepLink(path) {
+    const [, listener] = Linking.addEventListener.mock.calls.at(-1);
+    await act(async () => listener({ url: `chalkline://${path}` }));
+}
+
+export async function openProject(name, section) {
+    await pressControl('Projects', 'tab');
+    await pressControl(name);
+    await pressControl(section, 'tab');
+}
+
+/** Takes `count` photos with the open camera, and leaves it. */
+export async function takePhotos(count) {
+    for (let position = 1; position <= count; position++) {
+        await pressControl('Take photo');
+        await expectText(new RegExp(`^${position} of \\d+$`));
+    }
+    await pressControl('Next');
+}

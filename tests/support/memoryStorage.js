@@ -1,0 +1,14 @@
+/** The parts of AsyncStorage that the app uses. `entries` is its content. */
+export function createMemoryStorage() {
+    const entries = new Map();
+    return {
+        entries,
+        getItem: async (key) => entries.get(key) ?? null,
+        setItem: async (key, value) => entries.set(key, value),
+        removeItem: async (key) => entries.delete(key),
+        getAllKeys: async () => [...entries.keys()],
+        multiGet: async (keys) => keys.map((key) => [key, entries.get(key) ?? null]),
+        multiSet: async (pairs) => pairs.forEach(([key, value]) => entries.set(key, value)),
+        multiRemove: async (keys) => keys.forEach((key) => entries.delete(key)),
+    };
+}

@@ -1,0 +1,13 @@
+import { DateTimePicker } from '@chalkline/dev/preview/DateTimePicker';
+import { useEffect, useImperativeHandle } from 'react';
+import { demoPhotoUris } from './testMedia';
+
+function CameraPreview({ ref, onReady }) {
+    useImperativeHandle(ref, () => ({ takePhoto: async () => demoPhotoUris[0] }));
+    useEffect(() => {
+        onReady();
+    }, [onReady]);
+    return null;
+}
+
+export const testComponents = { CameraPreview, DateTimePicker };
