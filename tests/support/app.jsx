@@ -10,6 +10,20 @@ configure({ asyncUtilTimeout: 30_000 });
 const printError = console.error;
 console.error = (message, ...values) => /not wrapped in act/.test(message) || printError(message, ...values);
 
+// React Navigation's stack reads this deprecated export when it is imported.
+const printWarning = console.warn;
+console.warn = (message, ...values) => /^InteractionManager/.test(message) || printWarning(message, ...values);
+
+// The visible texts explain a timeout better than the whole element tree.
+const WAIT_OPTIONS = {
+    onTimeout(error) {
+        const texts = screen
+            .queryAllByText(/./)
+            .map(({ children }) => children.filter((child) => typeof child === 'string').join(''));
+        return new Error(`${error.message.split('\n')[0]}\nVisible texts: ${texts.join(' | ')}`);
+    },
+};
+
 /** Mounts the whole app on a new phone, signed in as `user` if one is given. Returns the phone. */
 export async function launchApp(user, { deviceState, ...options } = {}) {
     const phone = createPhone({ components: testComponents, ...options });
@@ -33,21 +47,21 @@ export async function restartApp(phone) {
 
 /** Waits for the enabled control with this accessible `name`, and presses the topmost one. */
 export async function pressControl(name, role = 'button') {
-    const controls = await screen.findAllByRole(role, { name, disabled: false });
+    const controls = await screen.findAllByRole(role, { name, disabled: false }, WAIT_OPTIONS);
     await act(async () => fireEvent.press(controls.at(-1)));
 }
 
 export async function fillField(label, text) {
-    const inputs = await screen.findAllByLabelText(label);
+    const inputs = await screen.findAllByLabelText(label, {}, WAIT_OPTIONS);
     await act(async () => fireEvent.changeText(inputs.at(-1), text));
 }
 
 export async function expectText(text) {
-    await waitFor(() => expect(screen.getAllByText(text).at(-1)).toBeOnTheScreen());
+    await waitFor(() => expect(screen.getAllByText(text).at(-1)).toBeOnTheScreen(), WAIT_OPTIONS);
 }
 
 export async function expectNoText(text) {
-    await waitFor(() => expect(screen.queryAllByText(text).length).toBe(0));
+    await waitFor(() => expect(screen.queryAllByText(text).length).toBe(0), WAIT_OPTIONS);
 }
 
 export async function openDeepLink(path) {

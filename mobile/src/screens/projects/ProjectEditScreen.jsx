@@ -1,3 +1,4 @@
+import { projectFormSchema } from './projectFormValues';
 import { canManageProjects } from '@chalkline/domain/permissions/projects';
 import { PROJECT_DEFAULTS } from '@chalkline/domain/projects';
 import { useTranslation } from 'react-i18next';
@@ -28,12 +29,13 @@ export function EditProjectScreen({ route }) {
     const user = useCurrentUser();
     const query = useProject(route.params.projectId);
     const { updateProject } = useProjectWrites();
+    const saveChanges = (values, baseValues) => updateProject(values, projectFormSchema.parse(baseValues));
     const title = t('projects.edit');
     return (
         <RecordGate query={query} title={title} isPermitted={canManageProjects(user)}>
             {(project) => (
                 <DraftGate name={`project/${project.id}`} title={title}>
-                    {(draft) => <ProjectForm title={title} draft={draft} project={project} onSave={updateProject} />}
+                    {(draft) => <ProjectForm title={title} draft={draft} project={project} onSave={saveChanges} />}
                 </DraftGate>
             )}
         </RecordGate>

@@ -39,7 +39,7 @@ export function ProjectForm({ title, draft, project, onSave }) {
                 form.setError('number', { message: 'duplicate' }, { shouldFocus: true });
                 return;
             }
-            await onSave(values, projectFormSchema.parse(form.baseValues));
+            await onSave(values, form.baseValues);
             await form.removeDraft();
             showSuccess(t('projects.form.saved'));
             navigation.goBack();

@@ -13,7 +13,7 @@ import { SearchField } from '../../components/SearchField';
 import { useAction } from '../../hooks/useAction';
 import { useProjects } from '../../hooks/useProjects';
 import { useCurrentUser, useWorkspace } from '../../hooks/useWorkspace';
-import { matchesSearch } from '../../utils/search';
+import { matchesSearch } from '@chalkline/domain/search';
 import { ProjectCard } from './ProjectCard';
 
 const STATUS_FILTERS = ['current', 'active', 'planned', 'paused', 'completed'];
