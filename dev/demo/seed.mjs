@@ -1,6 +1,8 @@
 import { seedDefects } from './defects.mjs';
+import { seedDeletionRequests } from './deletionRequests.mjs';
 import { seedOtherOrganizations } from './otherOrganizations.mjs';
 import { seedPeople } from './people.mjs';
+import { seedPlans } from './plans.mjs';
 import { seedProjects } from './projects.mjs';
 
 /** Fills a database that has no organization yet. */
@@ -11,6 +13,8 @@ export async function seedDemoData(context) {
     }
     const people = await seedPeople(context);
     const projects = await seedProjects(people);
-    await seedDefects({ people, projects });
+    const defects = await seedDefects({ people, projects });
+    await seedPlans({ people, projects, defects });
+    await seedDeletionRequests({ people });
     await seedOtherOrganizations(context);
 }

@@ -4,11 +4,16 @@ import compression from 'compression';
 import express from 'express';
 import helmet from 'helmet';
 import { createAuthRoutes } from './features/auth/routes.js';
+import { createDefectReportRoutes } from './features/defectReport/routes.js';
+import { createDeletionRoutes } from './features/deletion/routes.js';
 import { createFileRoutes } from './features/files/routes.js';
+import { createOrganizationRoutes } from './features/organizations/routes.js';
 import { createOutboxRoutes } from './features/outbox/routes.js';
+import { createPlanRoutes } from './features/plans/routes.js';
 import { createProfileRoutes } from './features/profile/routes.js';
 import { createRecordRoutes } from './features/records/routes.js';
 import { createSyncRoutes } from './features/sync/routes.js';
+import { createUserImportRoutes } from './features/userImport/routes.js';
 import { createUserRoutes } from './features/users/routes.js';
 import { requireAccessToken } from './http/authentication.js';
 import { createErrorHandler } from './http/errorHandler.js';
@@ -38,6 +43,11 @@ export function createApp(context, transport) {
     app.use(createFileRoutes(context));
     app.use(createProfileRoutes(context));
     app.use(createUserRoutes(context));
+    app.use(createOrganizationRoutes(context));
+    app.use(createUserImportRoutes(context));
+    app.use(createDeletionRoutes(context));
+    app.use(createPlanRoutes(context));
+    app.use(createDefectReportRoutes(context));
     app.use(createRecordRoutes(context));
 
     app.use(() => {

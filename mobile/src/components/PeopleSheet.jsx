@@ -1,8 +1,8 @@
+import { matchesSearch } from '@chalkline/domain/search';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { toggleValue } from '../utils/collections';
-import { matchesSearch } from '@chalkline/domain/search';
 import { AppText } from './AppText';
 import { Avatar } from './Avatar';
 import { CheckMark } from './CheckMark';

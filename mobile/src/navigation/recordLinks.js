@@ -1,6 +1,7 @@
 const RECORD_SCREENS = {
     defects: (id) => ['DefectDetail', { defectId: id }],
     projects: (id) => ['ProjectDetail', { projectId: id }],
+    users: () => ['DeletionRequests'],
 };
 
 /** Opens the screen of the record `{ collection, id }`. */

@@ -36,6 +36,7 @@ export async function startTestServer(options) {
         port: 0,
         jwtSecret: 'test-secret-with-at-least-32-characters',
         scryptCost: 16,
+        jobs: [],
         mediaStore: createDirectoryStore(mediaDirectory),
         transport: createPlainTransport(),
         logger: errorLogger,

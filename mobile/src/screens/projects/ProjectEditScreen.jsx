@@ -1,4 +1,3 @@
-import { projectFormSchema } from './projectFormValues';
 import { canManageProjects } from '@chalkline/domain/permissions/projects';
 import { PROJECT_DEFAULTS } from '@chalkline/domain/projects';
 import { useTranslation } from 'react-i18next';
@@ -9,6 +8,7 @@ import { useNewId } from '../../hooks/useNewId';
 import { useProject, useProjectWrites } from '../../hooks/useProjects';
 import { useCurrentUser } from '../../hooks/useWorkspace';
 import { ProjectForm } from './ProjectForm';
+import { projectFormSchema } from './projectFormValues';
 
 export function NewProjectScreen() {
     const { t } = useTranslation();

@@ -1,4 +1,5 @@
 import { canManageProjects } from '@chalkline/domain/permissions/projects';
+import { matchesSearch } from '@chalkline/domain/search';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
@@ -13,7 +14,6 @@ import { SearchField } from '../../components/SearchField';
 import { useAction } from '../../hooks/useAction';
 import { useProjects } from '../../hooks/useProjects';
 import { useCurrentUser, useWorkspace } from '../../hooks/useWorkspace';
-import { matchesSearch } from '@chalkline/domain/search';
 import { ProjectCard } from './ProjectCard';
 
 const STATUS_FILTERS = ['current', 'active', 'planned', 'paused', 'completed'];

@@ -1,0 +1,3 @@
+export function PinRow() {
+    return null;
+}
