@@ -14,6 +14,8 @@ module.exports = {
     globalSetup: '<rootDir>/support/globalSetup.js',
     globalTeardown: '<rootDir>/support/globalTeardown.js',
     testTimeout: 180_000,
+    // react-query leaves a 5-minute cache timer behind each unmounted query.
+    forceExit: true,
     // The sync code is the same on both platforms, so its tests run once.
     projects: [createProject('ios', ['screens', 'sync']), createProject('android', ['screens'])],
 };

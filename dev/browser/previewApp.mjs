@@ -88,6 +88,8 @@ export async function openPreviewApp(page, language = 'en') {
         },
 
         async setOffline(isOffline) {
+            // Chromium does not count a page served this way as local.
+            await page.context().grantPermissions(['local-network-access']);
             await page.route(`${previewUrl}/**`, serveBundleFromDisk);
             await page.context().setOffline(isOffline);
         },

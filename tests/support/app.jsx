@@ -10,10 +10,6 @@ configure({ asyncUtilTimeout: 30_000 });
 const printError = console.error;
 console.error = (message, ...values) => /not wrapped in act/.test(message) || printError(message, ...values);
 
-// React Navigation's stack reads this deprecated export when it is imported.
-const printWarning = console.warn;
-console.warn = (message, ...values) => /^InteractionManager/.test(message) || printWarning(message, ...values);
-
 // The visible texts explain a timeout better than the whole element tree.
 const WAIT_OPTIONS = {
     onTimeout(error) {

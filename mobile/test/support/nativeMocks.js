@@ -12,3 +12,7 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
     measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 844 }),
     measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 100 }),
 }));
+
+// React Navigation's stack reads this deprecated export when it is imported.
+const printWarning = console.warn;
+console.warn = (message, ...values) => /^InteractionManager/.test(message) || printWarning(message, ...values);
