@@ -48,6 +48,9 @@ async function applyItem(transaction, actor, item, { history, receivedAt }) {
     await queries.runInSavepoint(transaction, () => applyOperation(transaction, actor, write));
     history.appliedItemIds.push(item.id);
     history.stampsByRecordKey[recordKey] = write.fieldStamps;
+    if (item.op === 'delete') {
+        history.deletedRecordKeys.push(recordKey);
+    }
 }
 
 async function loadRecords(transaction, actor, items) {
