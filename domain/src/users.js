@@ -21,6 +21,7 @@ export const identifierSchema = createRequiredTextSchema(MAX_IDENTIFIER_LENGTH).
 const emailSchema = identifierSchema.regex(/^[^\s@]+@[^\s@]+\.[^\s@]+$/, 'invalid_email');
 // A username has no "@", so it never equals another user's email.
 const usernameSchema = identifierSchema.regex(/^[^\s@]+$/, 'invalid_username');
+const personnelNumberSchema = createTextSchema(MAX_NAME_LENGTH);
 const newPasswordSchema = z.string().min(MIN_PASSWORD_LENGTH, 'password_too_short').max(MAX_PASSWORD_LENGTH);
 const timeZoneSchema = nameSchema.refine(isTimeZone, 'invalid_time_zone');
 
@@ -35,15 +36,40 @@ export const activationSchema = loginSchema.extend({
     password: newPasswordSchema,
 });
 
+export const passwordChangeSchema = z.object({
+    currentPassword: loginSchema.shape.password,
+    newPassword: newPasswordSchema,
+});
+
+/** What the user signs in with. It is null for an anonymized user, and undefined where the viewer may not see it. */
+export function getIdentifier(user) {
+    return user.email ?? user.username;
+}
+
+export function isAnonymized(user) {
+    return getIdentifier(user) === null;
+}
+
 export const userCreateSchema = z
     .object({
         displayName: nameSchema,
         email: emailSchema.nullable().default(null),
         username: usernameSchema.nullable().default(null),
-        personnelNumber: createTextSchema(MAX_NAME_LENGTH).nullable().default(null),
+        personnelNumber: personnelNumberSchema.nullable().default(null),
         role: z.enum(ROLES).default('worker'),
     })
     .refine((user) => user.email || user.username, { path: ['email'], error: 'identifier_required' });
+
+export const userUpdateSchema = z
+    .object({
+        displayName: nameSchema,
+        email: emailSchema.nullable(),
+        username: usernameSchema.nullable(),
+        personnelNumber: personnelNumberSchema.nullable(),
+        role: z.enum(ROLES),
+        active: z.boolean(),
+    })
+    .partial();
 
 export const profileUpdateSchema = z
     .object({ displayName: nameSchema, locale: z.enum(LOCALES), pushToken: nameSchema })
@@ -55,3 +81,5 @@ export const organizationCreateSchema = z.object({
     adminName: nameSchema,
     adminEmail: emailSchema,
 });
+
+export const organizationUpdateSchema = organizationCreateSchema.pick({ name: true, timeZone: true }).partial();

@@ -50,6 +50,26 @@ export async function insertSession(transaction, { sessionId, userId }, deviceNa
     ]);
 }
 
+export async function listUserSessions(transaction, userId) {
+    const { rows } = await transaction.query(
+        `SELECT id, device_name AS "deviceName", created_at AS "createdAt", refreshed_at AS "lastActiveAt"
+         FROM sessions WHERE org_id = $1 AND user_id = $2 AND refreshed_at > now() - $3::interval
+         ORDER BY refreshed_at DESC`,
+        [transaction.orgId, userId, SESSION_IDLE_LIMIT],
+    );
+    return rows;
+}
+
+/** Deletes all sessions of the user, and gives the device of `previousSessionId` the new session `sessionId`. */
+export async function replaceUserSessions(transaction, { sessionId, userId }, previousSessionId) {
+    await transaction.query(
+        `WITH ended AS (DELETE FROM sessions WHERE org_id = $1 AND user_id = $2 RETURNING *)
+         INSERT INTO sessions (org_id, id, user_id, device_name, push_token, created_at)
+         SELECT org_id, $3, user_id, device_name, push_token, created_at FROM ended WHERE id = $4`,
+        [transaction.orgId, userId, sessionId, previousSessionId],
+    );
+}
+
 export async function markSessionRefreshed(transaction, sessionId) {
     await transaction.query('UPDATE sessions SET refreshed_at = now() WHERE org_id = $1 AND id = $2', [
         transaction.orgId,

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { UnauthorizedError } from '@chalkline/domain/errors';
+import { NotFoundError, UnauthorizedError } from '@chalkline/domain/errors';
 import { runWriteTransaction } from '../../db/transactions.js';
 import { queueSessionCheck } from '../../realtime/events.js';
 import * as queries from './queries.js';
@@ -56,4 +56,25 @@ export async function endSession(transaction, { sessionId, userId }) {
 export async function endUserSessions(transaction, userId) {
     await queries.deleteUserSessions(transaction, userId);
     queueSessionCheck(transaction, userId);
+}
+
+/** Ends all of the actor's sessions, and returns the tokens of a new one for the device that made the request. */
+export async function rotateSession(context, transaction, actor) {
+    const session = { orgId: actor.orgId, userId: actor.id, sessionId: randomUUID() };
+    await queries.replaceUserSessions(transaction, session, actor.sessionId);
+    queueSessionCheck(transaction, actor.id);
+    return issueTokens(context, transaction, session);
+}
+
+export async function listOwnSessions(transaction, actor) {
+    const sessions = await queries.listUserSessions(transaction, actor.id);
+    return sessions.map((session) => ({ ...session, isCurrent: session.id === actor.sessionId }));
+}
+
+export async function endOwnSession(transaction, actor, sessionId) {
+    const sessions = await queries.listUserSessions(transaction, actor.id);
+    if (!sessions.some(({ id }) => id === sessionId)) {
+        throw new NotFoundError();
+    }
+    await endSession(transaction, { sessionId, userId: actor.id });
 }

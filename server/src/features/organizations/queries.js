@@ -19,3 +19,10 @@ export async function getOrganization(transaction) {
     );
     return rows[0];
 }
+
+export async function saveOrganization(transaction, { name, timeZone }) {
+    await transaction.query(
+        'UPDATE organizations SET name = coalesce($2, name), time_zone = coalesce($3, time_zone) WHERE id = $1',
+        [transaction.orgId, name, timeZone],
+    );
+}

@@ -29,3 +29,11 @@ export async function saveProfile(transaction, userId, { displayName, locale }) 
         [transaction.orgId, transaction.changedAt, userId, displayName, locale],
     );
 }
+
+export async function getCredentials(transaction, userId) {
+    const { rows } = await transaction.query(
+        'SELECT email, username, password_hash AS "passwordHash" FROM users WHERE org_id = $1 AND id = $2',
+        [transaction.orgId, userId],
+    );
+    return rows[0];
+}

@@ -1,5 +1,5 @@
 import { VISIBLE_USERS_SQL } from './queries.js';
-import { toUserRecord } from './service.js';
+import { toUserRecord, updateUser } from './service.js';
 
 export const users = {
     name: 'users',
@@ -8,4 +8,5 @@ export const users = {
     toRecord: toUserRecord,
     filterFields: ['role', 'active'],
     getAudience: () => ({ scope: 'organization' }),
+    update: updateUser,
 };

@@ -11,20 +11,53 @@ export const VISIBLE_USERS_SQL = `
     FROM users u, actor
     WHERE u.org_id = actor.org_id`;
 
+function getUserValues(transaction, user) {
+    return [
+        transaction.orgId,
+        transaction.changedAt,
+        user.id,
+        user.displayName,
+        user.email,
+        user.username,
+        user.personnelNumber,
+        user.role,
+    ];
+}
+
 export async function insertUser(transaction, user) {
     await transaction.query(
         `INSERT INTO users (org_id, changed_at, id, display_name, email, username, personnel_number, role)
          VALUES ($1, $2, $3, $4, $5, $6, $7, $8)`,
-        [
-            transaction.orgId,
-            transaction.changedAt,
-            user.id,
-            user.displayName,
-            user.email,
-            user.username,
-            user.personnelNumber,
-            user.role,
-        ],
+        getUserValues(transaction, user),
+    );
+}
+
+export async function saveUser(transaction, user) {
+    await transaction.query(
+        `UPDATE users
+         SET changed_at = $2, display_name = $4, email = $5, username = $6, personnel_number = $7, role = $8, active = $9
+         WHERE org_id = $1 AND id = $3`,
+        [...getUserValues(transaction, user), user.active],
+    );
+}
+
+export async function listActiveAdmins(transaction) {
+    const { rows } = await transaction.query(
+        `SELECT id, role, active FROM users WHERE org_id = $1 AND role = 'admin' AND active ORDER BY display_name, id`,
+        [transaction.orgId],
+    );
+    return rows;
+}
+
+/** Makes `successorId` the lead, and a member, of every project that `leadId` leads. */
+export async function reassignLedProjects(transaction, leadId, successorId) {
+    await transaction.query(
+        `WITH reassigned AS (
+             UPDATE projects SET changed_at = $2, lead_id = $4 WHERE org_id = $1 AND lead_id = $3 RETURNING id
+         )
+         INSERT INTO project_members (org_id, granted_at, project_id, user_id) SELECT $1, $2, id, $4 FROM reassigned
+         ON CONFLICT DO NOTHING`,
+        [transaction.orgId, transaction.changedAt, leadId, successorId],
     );
 }
 
