@@ -2,6 +2,7 @@ import { defectEvents } from './features/defectEvents/collection.js';
 import { defects } from './features/defects/collection.js';
 import { fileItems } from './features/fileItems/collection.js';
 import { notifications } from './features/notifications/collection.js';
+import { plans } from './features/plans/collection.js';
 import { projects } from './features/projects/collection.js';
 import { users } from './features/users/collection.js';
 
@@ -16,7 +17,7 @@ import { users } from './features/users/collection.js';
  * - `getAudience(record)`: whose sockets learn of a change (see realtime/events.js)
  * - `create`, `update`, `delete`: `(transaction, actor, write)`; a missing one answers 403
  */
-export const collections = [users, projects, defects, fileItems, defectEvents, notifications];
+export const collections = [users, projects, plans, defects, fileItems, defectEvents, notifications];
 
 export function findCollection(name) {
     return collections.find((collection) => collection.name === name);

@@ -1,0 +1,83 @@
+import { randomUUID } from 'node:crypto';
+import { rm, writeFile } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { ConflictError, ForbiddenError } from '@chalkline/domain/errors';
+import { canManagePlans } from '@chalkline/domain/permissions/plans';
+import { planNameSchema, planUploadSchema } from '@chalkline/domain/plans';
+import { parseInput } from '@chalkline/domain/validation';
+import { storeMediaObject } from '../../media/mediaObjects.js';
+import { queueSyncHint } from '../../realtime/events.js';
+import { getActorProject, readAsActor, writeAsActor } from '../auth/actor.js';
+import { insertMediaObject, insertMediaReferences } from '../files/queries.js';
+import { acceptLatestChanges } from '../outbox/lastWriteWins.js';
+import { getVisibleRow } from '../records/queries.js';
+import { recordRemovals } from '../records/service.js';
+import { renderPlanImage } from './planImage.js';
+import * as queries from './queries.js';
+
+export function getPlanAudience({ projectId }) {
+    return { scope: 'project', projectId };
+}
+
+function assertCanManagePlans(actor, projectId) {
+    if (!canManagePlans(actor, getActorProject(actor, projectId))) {
+        throw new ForbiddenError(`User ${actor.id} cannot manage the plans of project ${projectId}`);
+    }
+}
+
+async function getEditablePlan(transaction, actor, id) {
+    const plan = await getVisibleRow(transaction, actor, queries.VISIBLE_PLANS_SQL, id);
+    assertCanManagePlans(actor, plan.projectId);
+    return plan;
+}
+
+async function storePlanImage(mediaStore, orgId, bytes) {
+    const file = { path: path.join(tmpdir(), randomUUID()), size: bytes.length };
+    try {
+        await writeFile(file.path, bytes, { mode: 0o600 });
+        return await storeMediaObject(mediaStore, orgId, file);
+    } finally {
+        await rm(file.path, { force: true });
+    }
+}
+
+/** Answers 401, 403 or 404 before an upload is received and rendered. */
+export function authorizePlanUpload(context, session, projectId) {
+    return readAsActor(context, session, (transaction, actor) => assertCanManagePlans(actor, projectId));
+}
+
+export async function createPlan(context, session, { projectId, filePath, fields }) {
+    const { name, pageNumber } = parseInput(planUploadSchema, fields);
+    const media = await storePlanImage(context.mediaStore, session.orgId, await renderPlanImage(filePath, pageNumber));
+
+    return writeAsActor(context, session, async (transaction, actor) => {
+        assertCanManagePlans(actor, projectId);
+        const plan = { ...media, id: randomUUID(), projectId, name };
+        await insertMediaObject(transaction, actor.id, media);
+        await insertMediaReferences(transaction, actor.id, {
+            collection: 'plans',
+            recordId: plan.id,
+            storageKeys: [media.storageKey],
+        });
+        await queries.insertPlan(transaction, plan);
+        queueSyncHint(transaction, getPlanAudience(plan));
+        return getEditablePlan(transaction, actor, plan.id);
+    });
+}
+
+export async function updatePlan(transaction, actor, write) {
+    const plan = await getEditablePlan(transaction, actor, write.docId);
+    const changes = acceptLatestChanges(write, parseInput(planNameSchema.partial(), write.payload));
+    await queries.savePlan(transaction, { ...plan, ...changes });
+}
+
+export async function deletePlan(transaction, actor, write) {
+    const { id, projectId } = await getEditablePlan(transaction, actor, write.docId);
+    const pinCount = await queries.countPins(transaction, { id, projectId });
+    if (pinCount > 0) {
+        throw new ConflictError('plan_has_pins', { pinCount });
+    }
+    await queries.deletePlan(transaction, id);
+    await recordRemovals(transaction, 'plans', [{ id, projectId }]);
+}
