@@ -1,0 +1,49 @@
+import { margins } from './theme.js';
+
+// The font has no glyph for tabs and other control characters.
+function toPrintableText(text) {
+    return text
+        .normalize('NFC')
+        .replace(/\r\n?/g, '\n')
+        .replace(/(?!\n)\p{Cc}/gu, ' ');
+}
+
+// Only a paragraph keeps line breaks: in a box, they could make a short text taller than the page.
+function toInlineText(text) {
+    return toPrintableText(text).replace(/\s*\n\s*/g, ' ');
+}
+
+export function applyTextStyle({ document }, style) {
+    document.font(style.font).fontSize(style.size).fillColor(style.color);
+}
+
+export function measureTextWidth({ document }, text, style) {
+    return document.font(style.font).fontSize(style.size).widthOfString(toInlineText(text));
+}
+
+export function measureTextHeight({ document }, text, style, width) {
+    return document.font(style.font).fontSize(style.size).heightOfString(toInlineText(text), { width });
+}
+
+/** Draws wrapped text into a box. It never breaks the page: text beyond `height` ends in an ellipsis. */
+export function drawText(pdf, text, style, { x, y, width, height = pdf.document.page.height, align }) {
+    applyTextStyle(pdf, style);
+    pdf.document.text(toInlineText(text), x, y, { width, height, align, ellipsis: true });
+}
+
+/** Draws one line, which ends in an ellipsis when `text` is wider than `box.width`. */
+export function drawTextLine(pdf, text, style, box) {
+    drawText(pdf, text, style, { ...box, height: style.size * 2 });
+}
+
+export function measureParagraph({ document }, text, style) {
+    const width = document.page.width - margins.left - margins.right;
+    return document.font(style.font).fontSize(style.size).heightOfString(toPrintableText(text), { width });
+}
+
+/** Draws text across the page, and continues it on as many pages as it needs. */
+export function drawParagraph(pdf, text, style) {
+    pdf.paragraphStyle = style;
+    applyTextStyle(pdf, style);
+    pdf.document.text(toPrintableText(text), margins.left, pdf.document.y);
+}

@@ -1,0 +1,34 @@
+import { drawSectionHeading, drawSignatureLines, SIGNATURE_LINES_HEIGHT } from '../../../exports/pdf/blocks.js';
+import { addPage } from '../../../exports/pdf/document.js';
+import { drawParagraph } from '../../../exports/pdf/text.js';
+import { spacing, textStyles } from '../../../exports/pdf/theme.js';
+import { drawDefect } from './defect.js';
+import { drawPlanPages } from './plans.js';
+import { drawSummary } from './summary.js';
+
+const STATEMENT_HEIGHT = 40;
+
+function drawSignatures(pdf, { organization, project, issuedAt }) {
+    const { t, formatDateTime } = pdf.localizer;
+    drawSectionHeading(pdf, t('signatures.title'), STATEMENT_HEIGHT + SIGNATURE_LINES_HEIGHT);
+    const statement = t('signatures.statement', { date: formatDateTime(issuedAt), pageNumber: pdf.pageNumber });
+    drawParagraph(pdf, statement, textStyles.body);
+    pdf.document.y += spacing.md;
+    drawSignatureLines(pdf, [
+        { role: t('signatures.contractor'), name: organization.name },
+        { role: t('signatures.client'), name: project.client },
+    ]);
+}
+
+export async function drawReport(pdf, report) {
+    await drawSummary(pdf, report);
+    if (report.defects.length > 0) {
+        const planImages = await drawPlanPages(pdf, report);
+        addPage(pdf);
+        drawSectionHeading(pdf, pdf.localizer.t('details'));
+        for (const defect of report.defects) {
+            await drawDefect(pdf, defect, planImages);
+        }
+    }
+    drawSignatures(pdf, report);
+}
