@@ -5,6 +5,9 @@ const STROKE_WIDTH = 0.012;
 const ARROW_HEAD_LENGTH = 0.06;
 const FONT_SIZE = 0.055;
 const ARROW_HEAD_ANGLE = Math.PI / 6;
+// As fractions of the font size. They are estimates, since the app and the report use different fonts.
+const CHARACTER_WIDTH = 0.62;
+const DESCENDER_HEIGHT = 0.3;
 
 function formatPoint([x, y]) {
     return `${x.toFixed(2)} ${y.toFixed(2)}`;
@@ -33,6 +36,18 @@ function buildCirclePath(points) {
     return `M ${start} A ${radii} 0 1 0 ${end} A ${radii} 0 1 0 ${start} Z`;
 }
 
+/** Moves `text` from its point, and shrinks it if necessary, so that it stays inside the photo. */
+function layOutText(text, [x, y], { width, height }) {
+    const widthInEms = text.length * CHARACTER_WIDTH;
+    const fontSize = Math.min(FONT_SIZE * Math.max(width, height), width / widthInEms);
+    return {
+        text,
+        x: Math.max(0, Math.min(x, width - widthInEms * fontSize)),
+        y: Math.max(fontSize, Math.min(y, height - DESCENDER_HEIGHT * fontSize)),
+        fontSize,
+    };
+}
+
 const PATH_BUILDERS = { arrow: buildArrowPath, circle: buildCirclePath, pen: buildLinePath };
 
 /**
@@ -46,7 +61,7 @@ export function buildAnnotationShapes(annotations, { width, height }) {
         const color = ANNOTATION_COLORS[annotation.color];
         const points = annotation.points.map(([x, y]) => [x * width, y * height]);
         if (type === 'text') {
-            return { type, text: text ?? '', x: points[0][0], y: points[0][1], color, fontSize: FONT_SIZE * longEdge };
+            return { type, color, ...layOutText(text ?? '', points[0], { width, height }) };
         }
         return {
             type: 'path',

@@ -4,6 +4,8 @@ import { createRequiredTextSchema } from './validation.js';
 
 export const ANNOTATION_TYPES = ['arrow', 'circle', 'pen', 'text'];
 export const ANNOTATION_COLORS = { red: '#FF3B30', yellow: '#FFD60A', green: '#30D158', white: '#FFFFFF' };
+export const MAX_ANNOTATION_COUNT = 50;
+export const MAX_POINT_COUNT = 500;
 
 const fractionSchema = z.number().min(0).max(1);
 
@@ -16,8 +18,8 @@ export const annotationsSchema = z
             points: z
                 .array(z.tuple([fractionSchema, fractionSchema]))
                 .min(1)
-                .max(500),
+                .max(MAX_POINT_COUNT),
             text: createRequiredTextSchema(MAX_NAME_LENGTH).optional(),
         }),
     )
-    .max(50);
+    .max(MAX_ANNOTATION_COUNT);

@@ -9,6 +9,23 @@ import { useWorkspace } from './useWorkspace';
 /** Holds the route of the form being filled, so that the app returns to it after being killed. */
 export const OPEN_FORM_DRAFT_NAME = 'openForm';
 
+function saveOpenForm(drafts, route) {
+    return drafts.saveDraft(OPEN_FORM_DRAFT_NAME, { name: route.name, params: route.params });
+}
+
+/** Returns `runPicker(openPicker)`. If Android kills the app behind the picker, even an empty form opens again. */
+export function useSystemPicker() {
+    const { drafts } = useWorkspace();
+    const route = useRoute();
+    return async function runPicker(openPicker) {
+        if (await drafts.loadDraft(OPEN_FORM_DRAFT_NAME)) {
+            return openPicker();
+        }
+        await saveOpenForm(drafts, route);
+        return openPicker().finally(() => drafts.removeDraft(OPEN_FORM_DRAFT_NAME));
+    };
+}
+
 export function useStoredDraft(name) {
     const { drafts } = useWorkspace();
     return useQuery({
@@ -26,7 +43,8 @@ export function useDraftForm({ draft, schema, initialValues }) {
     const { drafts } = useWorkspace();
     const route = useRoute();
     const handleError = useErrorHandler();
-    const [baseValues] = useState(draft.baseValues ?? initialValues);
+    const [baseValues, setBaseValues] = useState(draft.baseValues ?? initialValues);
+    const [isRestored, setIsRestored] = useState(Boolean(draft.values));
     const form = useSchemaForm(schema, draft.values ?? baseValues);
     const hasDraftRef = useRef(Boolean(draft.values));
 
@@ -34,10 +52,7 @@ export function useDraftForm({ draft, schema, initialValues }) {
         async function saveDraft(values) {
             hasDraftRef.current = hasFields(pickChangedFields(baseValues, values));
             if (hasDraftRef.current) {
-                await Promise.all([
-                    drafts.saveDraft(draft.name, { baseValues, values }),
-                    drafts.saveDraft(OPEN_FORM_DRAFT_NAME, { name: route.name, params: route.params }),
-                ]);
+                await Promise.all([drafts.saveDraft(draft.name, { baseValues, values }), saveOpenForm(drafts, route)]);
             } else {
                 await Promise.all([drafts.removeDraft(draft.name), drafts.removeDraft(OPEN_FORM_DRAFT_NAME)]);
             }
@@ -59,5 +74,13 @@ export function useDraftForm({ draft, schema, initialValues }) {
         hasDraftRef.current = false;
     }
 
-    return { ...form, baseValues, hasDraft: () => hasDraftRef.current, keepDraft, removeDraft };
+    /** Removes the draft, and starts the form again from `values`. */
+    async function resetDraft(values) {
+        await removeDraft();
+        setBaseValues(values);
+        setIsRestored(false);
+        form.reset(values);
+    }
+
+    return { ...form, baseValues, isRestored, hasDraft: () => hasDraftRef.current, keepDraft, removeDraft, resetDraft };
 }

@@ -1,48 +1,66 @@
-import { useEffect, useEffectEvent } from 'react';
-import { useTranslation } from 'react-i18next';
-import { playTapHaptic, showError } from '../utils/feedback';
+import pLimit from 'p-limit';
+import { useEffect, useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
+import { playTapHaptic } from '../utils/feedback';
 import { useAction } from './useAction';
+import { useSystemPicker } from './useDraftForm';
 import { useServices } from './useRuntime';
 import { useWorkspace } from './useWorkspace';
 
-/** Adds camera and gallery photos to `photos`. Each is converted and on disk before `onChange` receives it. */
+/**
+ * Adds camera and gallery photos to `photos`, in order. Each is converted and on disk before `onChange` receives
+ * it, and counts in `pendingCount` until then.
+ */
 export function usePhotoCapture({ photos, maxCount, onChange }) {
-    const { t } = useTranslation();
     const services = useServices();
     const { unsentMedia, serverClock } = useWorkspace();
-    const remainingCount = maxCount - photos.length;
+    const runPicker = useSystemPicker();
+    // Shots and conversions have separate queues, so that the shutter never waits for a conversion.
+    const [enqueueShot] = useState(() => pLimit(1));
+    const [enqueueImport] = useState(() => pLimit(1));
+    const [pendingCount, setPendingCount] = useState(0);
+    const [hasFailure, setHasFailure] = useState(false);
+    const latestPhotosRef = useRef(photos);
+    const remainingCount = maxCount - photos.length - pendingCount;
 
-    const addPhotos = useAction(async (getUris) => {
-        const allPhotos = [...photos];
-        for (const uri of (await getUris()).slice(0, remainingCount)) {
-            try {
-                const file = await unsentMedia.importPhoto(uri);
-                allPhotos.push({
-                    ...file,
-                    id: services.createId(),
-                    capturedAt: serverClock.getTimestamp(),
-                    annotations: [],
-                });
-                onChange([...allPhotos]);
-            } catch {
-                showError(t('photos.importFailed'));
-            }
+    useLayoutEffect(() => {
+        latestPhotosRef.current = photos;
+    }, [photos]);
+
+    async function addPhoto(uriOrPromise) {
+        const fields = { id: services.createId(), capturedAt: serverClock.getTimestamp(), annotations: [] };
+        setPendingCount((count) => count + 1);
+        try {
+            const file = await enqueueImport(unsentMedia.importPhoto, await uriOrPromise);
+            latestPhotosRef.current = [...latestPhotosRef.current, { ...file, ...fields }];
+            onChange(latestPhotosRef.current);
+        } catch {
+            setHasFailure(true);
+        } finally {
+            setPendingCount((count) => count - 1);
         }
+    }
+
+    const addPickedPhotos = useAction(async (getUris) => {
+        (await getUris()).slice(0, remainingCount).forEach(addPhoto);
     });
 
-    const restorePhotos = useEffectEvent((uris) => uris.length > 0 && addPhotos.run(() => uris));
+    const restoreInterruptedPick = useEffectEvent(() => addPickedPhotos.run(services.photos.takeInterruptedPick));
     useEffect(() => {
-        services.photos.takeInterruptedPick().then((uris) => restorePhotos(uris));
-    }, [services]);
+        restoreInterruptedPick();
+    }, []);
 
     return {
         photos,
         maxCount,
-        isBusy: addPhotos.isPending,
-        pickFromGallery: () => addPhotos.run(() => services.photos.pickFromGallery(remainingCount)),
+        pendingCount,
+        remainingCount,
+        hasFailure,
+        dismissFailure: () => setHasFailure(false),
+        pickFromGallery: () =>
+            addPickedPhotos.run(() => runPicker(() => services.photos.pickFromGallery(remainingCount))),
         takePhoto(cameraPreview) {
             playTapHaptic();
-            return addPhotos.run(async () => [await cameraPreview.takePhoto()]);
+            addPhoto(enqueueShot(cameraPreview.takePhoto));
         },
     };
 }

@@ -1,6 +1,6 @@
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking, Modal, StyleSheet, View } from 'react-native';
+import { Linking, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radii, spacing } from '../../constants/theme';
 import { useCameraPermission } from '../../hooks/useCameraPermission';
@@ -10,12 +10,12 @@ import { Button } from '../Button';
 import { Header } from '../Header';
 import { IconButton } from '../IconButton';
 import { IconTile } from '../IconTile';
-import { Screen } from '../Screen';
-import { ToastHost } from '../ToastHost';
 import { Touchable } from '../Touchable';
+import { CaptureFailure, PendingPhotos } from './CaptureProgress';
+import { DarkModal } from './DarkModal';
 import { Photo } from './Photo';
 
-const RECENT_PHOTO_COUNT = 4;
+const RECENT_PHOTO_COUNT = 3;
 
 function CameraNotice({ isDenied }) {
     const { t } = useTranslation();
@@ -37,13 +37,15 @@ function CameraNotice({ isDenied }) {
     );
 }
 
-function RecentPhotos({ photos, maxCount }) {
+function RecentPhotos({ capture: { photos, pendingCount, maxCount } }) {
     const { t } = useTranslation();
+    const firstIndex = Math.max(0, photos.length + pendingCount - RECENT_PHOTO_COUNT);
     return (
         <View style={styles.recentPhotos}>
-            {photos.slice(-RECENT_PHOTO_COUNT).map((photo) => (
+            {photos.slice(firstIndex).map((photo) => (
                 <Photo key={photo.id} photo={photo} style={styles.recentPhoto} />
             ))}
+            <PendingPhotos count={Math.min(pendingCount, RECENT_PHOTO_COUNT)} style={styles.recentPhoto} />
             <View style={styles.counter}>
                 <AppText variant="chip" color={colors.onDark}>
                     {t('photos.camera.count', { taken: photos.length, max: maxCount })}
@@ -62,7 +64,9 @@ export function CameraModal({ title, subtitle, capture, onClose }) {
     const previewRef = useRef(null);
     const [previewState, setPreviewState] = useState('starting');
     const [isTorchOn, setIsTorchOn] = useState(false);
-    const canAddPhoto = !capture.isBusy && capture.photos.length < capture.maxCount;
+    const [isClosing, setIsClosing] = useState(false);
+    const hasPhotos = capture.remainingCount < capture.maxCount;
+    const canAddPhoto = !isClosing && capture.remainingCount > 0;
     const canTakePhoto = canAddPhoto && previewState === 'ready';
     const torchButton = (
         <IconButton
@@ -72,71 +76,83 @@ export function CameraModal({ title, subtitle, capture, onClose }) {
         />
     );
 
+    // The camera closes after its last shot is on disk, so that no form is saved without it.
+    useEffect(() => {
+        if (isClosing && capture.pendingCount === 0) {
+            onClose();
+        }
+    }, [isClosing, capture.pendingCount, onClose]);
+
+    // A second request does not wait, in case the camera never delivers its shot.
+    const requestClose = () => (isClosing ? onClose() : setIsClosing(true));
+
     return (
-        <Modal statusBarTranslucent navigationBarTranslucent onRequestClose={onClose}>
-            <Screen dark>
-                <Header
-                    dark
-                    leading="close"
-                    onLeadingPress={onClose}
-                    title={title}
-                    subtitle={subtitle}
-                    actions={previewState === 'ready' && torchButton}
-                />
-                <View style={styles.viewfinder}>
-                    {permission === 'granted' && (
-                        <CameraPreview
-                            ref={previewRef}
-                            isTorchOn={isTorchOn}
-                            onReady={() => setPreviewState('ready')}
-                            onError={() => setPreviewState('failed')}
-                            style={StyleSheet.absoluteFill}
+        <DarkModal onRequestClose={requestClose}>
+            <Header
+                dark
+                leading="close"
+                onLeadingPress={requestClose}
+                title={title}
+                subtitle={subtitle}
+                actions={previewState === 'ready' && torchButton}
+            />
+            <View style={styles.viewfinder}>
+                {permission === 'granted' && (
+                    <CameraPreview
+                        ref={previewRef}
+                        isTorchOn={isTorchOn}
+                        onReady={() => setPreviewState('ready')}
+                        onError={() => setPreviewState('failed')}
+                        style={StyleSheet.absoluteFill}
+                    />
+                )}
+                {(permission === 'denied' || previewState === 'failed') && (
+                    <CameraNotice isDenied={permission === 'denied'} />
+                )}
+                <View style={styles.failure}>
+                    <CaptureFailure capture={capture} />
+                </View>
+                {hasPhotos && <RecentPhotos capture={capture} />}
+            </View>
+            <View style={[styles.controls, { paddingBottom: insets.bottom + 36 }]}>
+                <View style={styles.leftControl}>
+                    <IconButton
+                        icon="image"
+                        size={56}
+                        label={t('photos.camera.gallery')}
+                        disabled={!canAddPhoto}
+                        onPress={capture.pickFromGallery}
+                    />
+                </View>
+                <Touchable
+                    aria-label={t('photos.camera.shutter')}
+                    disabled={!canTakePhoto}
+                    onPress={() => capture.takePhoto(previewRef.current)}
+                    style={[styles.shutter, !canTakePhoto && styles.disabled]}
+                >
+                    <View style={styles.shutterCore} />
+                </Touchable>
+                <View style={styles.rightControl}>
+                    {hasPhotos && (
+                        <Button
+                            variant="white"
+                            label={t('common.next')}
+                            icon="arrow-right"
+                            isBusy={isClosing}
+                            onPress={requestClose}
+                            style={styles.nextButton}
                         />
                     )}
-                    {(permission === 'denied' || previewState === 'failed') && (
-                        <CameraNotice isDenied={permission === 'denied'} />
-                    )}
-                    {capture.photos.length > 0 && <RecentPhotos photos={capture.photos} maxCount={capture.maxCount} />}
                 </View>
-                <View style={[styles.controls, { paddingBottom: insets.bottom + 36 }]}>
-                    <View style={styles.leftControl}>
-                        <IconButton
-                            icon="image"
-                            size={56}
-                            label={t('photos.camera.gallery')}
-                            disabled={!canAddPhoto}
-                            onPress={capture.pickFromGallery}
-                        />
-                    </View>
-                    <Touchable
-                        aria-label={t('photos.camera.shutter')}
-                        disabled={!canTakePhoto}
-                        onPress={() => capture.takePhoto(previewRef.current)}
-                        style={[styles.shutter, !canTakePhoto && styles.disabled]}
-                    >
-                        <View style={styles.shutterCore} />
-                    </Touchable>
-                    <View style={styles.rightControl}>
-                        {capture.photos.length > 0 && (
-                            <Button
-                                variant="white"
-                                label={t('common.next')}
-                                isBusy={capture.isBusy}
-                                onPress={onClose}
-                                style={styles.nextButton}
-                            />
-                        )}
-                    </View>
-                </View>
-                <ToastHost />
-            </Screen>
-        </Modal>
+            </View>
+        </DarkModal>
     );
 }
 
 const styles = StyleSheet.create({
     viewfinder: { flex: 1, justifyContent: 'center', backgroundColor: colors.darkCard },
     notice: { alignItems: 'center', gap: spacing.lg, padding: spacing.xxl },
+    failure: { position: 'absolute', top: spacing.md, left: spacing.gutter, right: spacing.gutter },
     recentPhotos: {
         position: 'absolute',
         left: spacing.gutter,
@@ -152,7 +168,7 @@ const styles = StyleSheet.create({
         borderRadius: radii.pill,
         backgroundColor: colors.scrim,
     },
-    controls: { flexDirection: 'row', alignItems: 'center', paddingTop: 36, paddingHorizontal: spacing.xxl },
+    controls: { flexDirection: 'row', alignItems: 'center', paddingTop: 36, paddingHorizontal: spacing.gutter },
     leftControl: { flex: 1, alignItems: 'flex-start' },
     rightControl: { flex: 1, alignItems: 'flex-end' },
     shutter: {
@@ -165,5 +181,5 @@ const styles = StyleSheet.create({
     },
     shutterCore: { flex: 1, borderRadius: radii.pill, backgroundColor: colors.onDark },
     disabled: { opacity: 0.4 },
-    nextButton: { minWidth: 96, borderRadius: radii.pill },
+    nextButton: { minWidth: 96, flexDirection: 'row-reverse', borderRadius: radii.pill },
 });

@@ -6,25 +6,38 @@ import { Header } from '../../components/Header';
 import { Photo } from '../../components/photos/Photo';
 import { Screen } from '../../components/Screen';
 import { colors } from '../../constants/theme';
-import { useBottomInset } from '../../hooks/useBottomInset';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useLivePhotos } from '../../hooks/useSavedPhotos';
+import { PhotoActions } from './PhotoActions';
 
 const DEFAULT_ASPECT_RATIO = 4 / 3;
 
-/** Swipes through and zooms into `params.photos`, from `params.index`. */
+/** Shows all of `photo` inside `frame`. A photo without a known size takes that of its loaded image. */
+function FittedPhoto({ photo, frame }) {
+    const [loadedAspectRatio, setLoadedAspectRatio] = useState(DEFAULT_ASPECT_RATIO);
+    return (
+        <Photo
+            photo={photo}
+            variant="original"
+            onLoad={({ source }) => setLoadedAspectRatio(source.width / source.height)}
+            style={[styles.photo, fitContainer(photo.width / photo.height || loadedAspectRatio, frame)]}
+        />
+    );
+}
+
+/**
+ * Swipes through and zooms into `params.photos`, from `params.index`. Saved file items show their current record,
+ * unless `params.isDraft` marks them as the unsaved values of a form.
+ */
 export function PhotoViewerScreen({ route }) {
-    const { photos, index: initialIndex } = route.params;
+    const { index: initialIndex = 0, isDraft = false } = route.params;
     const { t } = useTranslation();
     const { formatDateTime } = useFormatters();
     const [index, setIndex] = useState(initialIndex);
     const [frame, setFrame] = useState(useWindowDimensions());
-    const marginBottom = useBottomInset();
+    const livePhotos = useLivePhotos(route.params.photos);
+    const photos = isDraft ? route.params.photos : livePhotos;
     const { capturedAt } = photos[index];
-
-    function renderPhoto(photo) {
-        const size = fitContainer(photo.width / photo.height || DEFAULT_ASPECT_RATIO, frame);
-        return <Photo photo={photo} variant="original" style={[styles.photo, size]} />;
-    }
 
     return (
         <Screen dark>
@@ -34,15 +47,16 @@ export function PhotoViewerScreen({ route }) {
                 title={t('photos.position', { position: index + 1, total: photos.length })}
                 subtitle={capturedAt && formatDateTime(capturedAt)}
             />
-            <View style={[styles.gallery, { marginBottom }]} onLayout={(event) => setFrame(event.nativeEvent.layout)}>
+            <View style={styles.gallery} onLayout={(event) => setFrame(event.nativeEvent.layout)}>
                 <Gallery
                     data={photos}
                     initialIndex={initialIndex}
                     keyExtractor={(photo) => photo.id ?? photo.storageKey}
-                    renderItem={renderPhoto}
+                    renderItem={(photo) => <FittedPhoto photo={photo} frame={frame} />}
                     onIndexChange={setIndex}
                 />
             </View>
+            <PhotoActions photo={photos[index]} allowsMarkup={!isDraft} />
         </Screen>
     );
 }
