@@ -1,26 +1,56 @@
 import { LOGINS } from '../../demo/logins.mjs';
 import { defineScene } from '../scene.mjs';
 
-defineScene('recording a defect offline', async (app) => {
+defineScene('recording defects offline', async (app) => {
     await app.signIn(LOGINS.worker);
     await app.setOffline(true);
     await app.openProject('Hall 3', 'defects');
     await app.pressControl(app.t('defectForm.new'));
+    await app.capture('defect-form-empty');
     await app.pressControl(app.t('common.save'));
     await app.capture('defect-form-invalid');
     await app.pressControl(app.t('photos.addPhoto'));
     await app.pressControl(app.t('photos.camera.shutter'));
-    await app.expectText(app.t('photos.camera.count', { taken: 1, max: 10 }));
-    await app.capture('camera');
     await app.pressControl(app.t('common.next'));
-    await app.fillField(app.t('defects.fields.title'), 'Tile broken beside the tap');
     await app.pressText(app.t('defectForm.addDueDate'));
     await app.capture('defect-form-due-date');
     await app.pressControl(app.t('defectForm.due.oneWeek'));
+    await app.pressText(app.t('defectForm.add.locationNote'));
+    await app.fillField(app.t('defects.fields.locationNote'), 'Washroom');
+    await app.capture('defect-form-location');
+    await app.pressControl(app.t('common.done'));
+    await app.pressText(app.t('defectForm.add.description'));
+    await app.capture('defect-form-description');
+    await app.pressControl(app.t('common.done'));
+    await app.fillField(app.t('defects.fields.title'), 'Tile broken beside the tap');
     await app.capture('defect-form');
-    await app.pressControl(app.t('common.save'));
-    await app.expectText(app.t('defectForm.saved'));
+
+    await app.pressControl(app.t('defectForm.saveAndNext'));
+    await app.pressControl(app.t('photos.camera.shutter'));
+    await app.pressControl(app.t('photos.camera.shutter'));
+    await app.expectText(app.t('photos.camera.count', { taken: 2, max: 10 }));
+    await app.capture('camera');
+
+    await app.openPath('/');
+    await app.expectText(app.t('defectForm.draft.restored'));
+    await app.capture('defect-form-restored');
+    await app.pressControl(app.t('common.close'));
+    await app.capture('defect-form-leave');
+    await app.pressControl(app.t('common.discard'));
+    await app.findText(app.t('defectForm.draft.restored')).waitFor({ state: 'hidden' });
     await app.openPath('/sync');
     await app.expectText(app.t('sync.syncNow'));
     await app.capture('sync-waiting');
+});
+
+defineScene('the camera without permission', async (app) => {
+    await app.signIn(LOGINS.worker);
+    await app.setDeviceState({ hasCameraPermission: false, galleryUris: ['data:image/heic;base64,AAAA'] });
+    await app.openProject('Hall 3', 'defects');
+    await app.pressControl(app.t('defectForm.new'));
+    await app.pressControl(app.t('photos.addPhoto'));
+    await app.capture('camera-denied');
+    await app.pressControl(app.t('photos.camera.gallery'));
+    await app.expectText(app.t('photos.importFailed'));
+    await app.capture('camera-import-failed');
 });

@@ -1,3 +1,4 @@
+import { DEFECT_FORM_INDEXES } from './queries/defectForm';
 import { DEFECT_INDEXES } from './queries/defects';
 import { NOTIFICATION_INDEXES } from './queries/notifications';
 
@@ -38,7 +39,7 @@ const MIGRATIONS = [
 ];
 
 // An index holds no data of its own, so each stands beside the queries that need it and needs no migration.
-const INDEXES = [...DEFECT_INDEXES, ...NOTIFICATION_INDEXES];
+const INDEXES = [...DEFECT_INDEXES, ...DEFECT_FORM_INDEXES, ...NOTIFICATION_INDEXES];
 
 export async function migrateDatabase(database) {
     const [{ user_version: version }] = await database.query('PRAGMA user_version');

@@ -1,81 +1,77 @@
-import { defectFieldsSchema } from '@chalkline/domain/defects';
-import { MAX_PHOTO_COUNT } from '@chalkline/domain/limits';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import { StyleSheet } from 'react-native';
 import { BottomBar } from '../../components/BottomBar';
 import { Button } from '../../components/Button';
 import { FormContent } from '../../components/form/FormContent';
 import { LeaveGuard } from '../../components/form/LeaveGuard';
-import { TextField } from '../../components/form/TextField';
 import { Header } from '../../components/Header';
-import { PhotoField } from '../../components/photos/PhotoField';
-import { RowGroup } from '../../components/RowGroup';
 import { Screen } from '../../components/Screen';
+import { spacing } from '../../constants/theme';
 import { useAction } from '../../hooks/useAction';
-import { useDraftForm } from '../../hooks/useDraftForm';
 import { showSuccess } from '../../utils/feedback';
-import { DueDateRow } from './DueDateRow';
-import { PriorityField } from './PriorityField';
-import { ResponsibleRow } from './ResponsibleRow';
+import { DefectFields } from './DefectFields';
+import { DraftNotice } from './DraftNotice';
 
-const formSchema = defectFieldsSchema
-    .omit({ photoIds: true })
-    .extend({ id: z.string(), photos: z.array(z.any()).min(1).max(MAX_PHOTO_COUNT) });
-
-export function toFormValues(defect, photos) {
-    return { ...Object.fromEntries(Object.keys(formSchema.shape).map((field) => [field, defect[field]])), photos };
-}
-
-/** `onSave(values, baseValues)` queues the writes. */
-export function DefectForm({ title, project, draft, initialValues, canAssign, onSave }) {
+/**
+ * The screen around `form`, a `useDraftForm`. `onSave(values)` queues the writes. With `onStartNext(values)`,
+ * it also offers "Save and next".
+ */
+export function DefectForm({ savedCount = 0, onSave, onStartNext, onDiscardDraft, ...fieldProps }) {
+    const { title, project, form } = fieldProps;
     const { t } = useTranslation();
     const navigation = useNavigation();
-    const form = useDraftForm({ draft, schema: formSchema, initialValues });
-    const { control } = form;
 
-    const save = useAction(
-        form.handleSubmit(async (values) => {
-            await onSave(values, form.baseValues);
-            await form.removeDraft();
-            showSuccess(t('defectForm.saved'));
+    async function closeForm() {
+        await form.removeDraft();
+        // A second tap can land during the closing transition.
+        if (navigation.isFocused()) {
             navigation.goBack();
-        }),
-    );
+        }
+    }
+
+    const save = useAction(async (onSaved) => {
+        // A reset inside handleSubmit would leave the next defect's form marked as submitted.
+        let validValues = null;
+        await form.handleSubmit((values) => (validValues = values))();
+        if (validValues) {
+            await onSave(validValues);
+            showSuccess(t('defectForm.saved'));
+            await onSaved(validValues);
+        }
+    });
 
     return (
         <Screen>
             <Header leading="close" title={title} subtitle={project.name} />
-            <FormContent>
-                <PhotoField
-                    control={control}
-                    name="photos"
-                    cameraTitle={title}
-                    messages={{ required: t('defectForm.photoRequired') }}
-                />
-                <TextField
-                    control={control}
-                    name="title"
-                    label={t('defects.fields.title')}
-                    placeholder={t('defectForm.titlePlaceholder')}
-                />
-                <PriorityField control={control} />
-                <RowGroup>
-                    {canAssign && <ResponsibleRow control={control} project={project} />}
-                    <DueDateRow control={control} />
-                </RowGroup>
-                <TextField
-                    control={control}
-                    name="locationNote"
-                    label={t('defects.fields.locationNote')}
-                    icon="map-pin"
-                />
-                <TextField control={control} name="description" label={t('defects.fields.description')} multiline />
+            <FormContent key={savedCount}>
+                {form.isRestored && <DraftNotice onDiscard={onDiscardDraft} />}
+                <DefectFields {...fieldProps} savedCount={savedCount} />
             </FormContent>
             <BottomBar>
-                <Button icon="check" label={t('common.save')} isBusy={save.isPending} onPress={() => save.run()} />
+                <Button
+                    variant={onStartNext ? 'secondary' : 'primary'}
+                    label={t('common.save')}
+                    disabled={save.isPending}
+                    onPress={() => save.run(closeForm)}
+                    style={styles.button}
+                />
+                {onStartNext && (
+                    <Button
+                        icon="camera"
+                        label={t('defectForm.saveAndNext')}
+                        disabled={save.isPending}
+                        onPress={() => save.run(onStartNext)}
+                        style={styles.button}
+                    />
+                )}
             </BottomBar>
             <LeaveGuard form={form} />
         </Screen>
     );
 }
+
+const styles = StyleSheet.create({
+    // Both German labels fit in one row of a small phone.
+    button: { paddingHorizontal: spacing.md },
+});

@@ -3,14 +3,32 @@ import { useTranslation } from 'react-i18next';
 import { DraftGate } from '../../components/form/DraftGate';
 import { RecordGate } from '../../components/RecordGate';
 import { useDefectWrites, useEditableDefect } from '../../hooks/useDefectWrites';
+import { useDraftForm } from '../../hooks/useDraftForm';
 import { useCurrentUser } from '../../hooks/useWorkspace';
-import { DefectForm, toFormValues } from './DefectForm';
+import { DefectForm } from './DefectForm';
+import { defectFormSchema, toFormValues } from './defectFormValues';
+
+function EditDefectForm({ title, defect, project, photos, draft }) {
+    const user = useCurrentUser();
+    const { editDefect } = useDefectWrites();
+    const initialValues = toFormValues(defect, photos);
+    const form = useDraftForm({ draft, schema: defectFormSchema, initialValues });
+    return (
+        <DefectForm
+            title={title}
+            project={project}
+            form={form}
+            canAssign={canReassignDefect(user, project, defect)}
+            onSave={(values) => editDefect(project.id, form.baseValues, values)}
+            onDiscardDraft={() => form.resetDraft(initialValues)}
+        />
+    );
+}
 
 export function EditDefectScreen({ route }) {
     const { t } = useTranslation();
     const user = useCurrentUser();
     const query = useEditableDefect(route.params.defectId);
-    const { editDefect } = useDefectWrites();
     const title = t('defectForm.edit');
     return (
         <RecordGate
@@ -18,18 +36,9 @@ export function EditDefectScreen({ route }) {
             title={title}
             isPermitted={Boolean(query.data) && canEditDefect(user, query.data.project, query.data.defect)}
         >
-            {({ defect, project, photos }) => (
-                <DraftGate name={`defect/${defect.id}`} title={title}>
-                    {(draft) => (
-                        <DefectForm
-                            title={title}
-                            project={project}
-                            draft={draft}
-                            initialValues={toFormValues(defect, photos)}
-                            canAssign={canReassignDefect(user, project, defect)}
-                            onSave={(values, baseValues) => editDefect(project.id, baseValues, values)}
-                        />
-                    )}
+            {(records) => (
+                <DraftGate name={`defect/${records.defect.id}`} title={title}>
+                    {(draft) => <EditDefectForm {...records} title={title} draft={draft} />}
                 </DraftGate>
             )}
         </RecordGate>
