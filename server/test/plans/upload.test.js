@@ -3,8 +3,9 @@ import path from 'node:path';
 import sharp from 'sharp';
 import { renderPdfPage } from '../../src/features/plans/pdfPage.js';
 import { createAdmin, createJpeg, createSite } from '../support/fixtures.js';
-import { createPlanPdf, uploadPlan } from '../support/planFixtures.js';
+import { uploadPlan } from '../support/planFixtures.js';
 import { setUpTestServer } from '../support/testServer.js';
+import { createPlanPdf } from './planPdf.js';
 
 const server = setUpTestServer();
 

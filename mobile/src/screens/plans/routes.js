@@ -1,1 +1,7 @@
-export const planRoutes = [];
+import { AddPlanScreen } from './AddPlanScreen';
+import { PlanScreen } from './PlanScreen';
+
+export const planRoutes = [
+    { name: 'Plan', path: 'projects/:projectId/plans', component: PlanScreen },
+    { name: 'AddPlan', path: 'projects/:projectId/plans/new', component: AddPlanScreen },
+];
