@@ -7,7 +7,7 @@ export const LOCALES = ['en', 'de'];
 
 const MAX_IDENTIFIER_LENGTH = 254;
 
-function isTimeZone(timeZone) {
+export function isTimeZone(timeZone) {
     try {
         new Intl.DateTimeFormat('en', { timeZone });
         return true;

@@ -7,7 +7,6 @@ import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { PasswordField } from '../../components/form/PasswordField';
-import { TextField } from '../../components/form/TextField';
 import { LanguageSheet } from '../../components/LanguageSheet';
 import { spacing } from '../../constants/theme';
 import { useAction } from '../../hooks/useAction';
@@ -16,16 +15,18 @@ import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { LANGUAGE_NAMES } from '../../i18n';
 import { describeError } from '../../i18n/errorText';
 import { AuthLayout } from './AuthLayout';
+import { IdentifierField } from './IdentifierField';
 
-export function SignInScreen() {
+export function SignInScreen({ navigation }) {
     const { t, i18n } = useTranslation();
     const runtime = useRuntime();
     const { wasEndedByServer } = useSession();
-    const { control, handleSubmit } = useSchemaForm(loginSchema, { identifier: '', password: '' });
+    const { control, getValues, handleSubmit } = useSchemaForm(loginSchema, { identifier: '', password: '' });
     const passwordRef = useRef(null);
     const [error, setError] = useState(null);
     const [isPickingLanguage, setIsPickingLanguage] = useState(false);
     const signIn = useAction(handleSubmit(runtime.signIn), { onError: setError });
+    const openScreen = (name) => navigation.navigate(name, { identifier: getValues('identifier') });
 
     return (
         <AuthLayout>
@@ -34,19 +35,7 @@ export function SignInScreen() {
                     {t('auth.signIn')}
                 </AppText>
                 {wasEndedByServer && !error && <Banner tone="amber" icon="info" message={t('auth.sessionEnded')} />}
-                <TextField
-                    control={control}
-                    name="identifier"
-                    label={t('auth.identifier')}
-                    icon="user"
-                    inputMode="email"
-                    autoComplete="username"
-                    autoCapitalize="none"
-                    autoCorrect={false}
-                    enterKeyHint="next"
-                    submitBehavior="submit"
-                    onSubmitEditing={() => passwordRef.current.focus()}
-                />
+                <IdentifierField control={control} onSubmitEditing={() => passwordRef.current.focus()} />
                 <PasswordField
                     ref={passwordRef}
                     control={control}
@@ -63,7 +52,19 @@ export function SignInScreen() {
                     onPress={() => signIn.run()}
                     style={styles.submitButton}
                 />
+                <Button
+                    variant="text"
+                    label={t('auth.forgot.action')}
+                    onPress={() => openScreen('ForgotPassword')}
+                    style={styles.forgotButton}
+                />
             </Card>
+            <Button
+                variant="white"
+                icon="key"
+                label={t('auth.activation.action')}
+                onPress={() => openScreen('Activation')}
+            />
             <Button
                 variant="text"
                 icon="globe"
@@ -78,4 +79,5 @@ export function SignInScreen() {
 const styles = StyleSheet.create({
     card: { gap: 14, padding: spacing.xl },
     submitButton: { marginTop: 6 },
+    forgotButton: { marginTop: -spacing.sm, marginBottom: -spacing.md },
 });

@@ -1,57 +1,57 @@
+import { canManageUsers } from '@chalkline/domain/permissions/users';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Avatar } from '../../components/Avatar';
-import { Card } from '../../components/Card';
 import { Header, LEAD_CARD_OVERLAP } from '../../components/Header';
-import { LanguageSheet } from '../../components/LanguageSheet';
 import { ListRow } from '../../components/ListRow';
 import { RowGroup } from '../../components/RowGroup';
 import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
-import { useCurrentUser, useOrganization } from '../../hooks/useWorkspace';
-import { LANGUAGE_NAMES } from '../../i18n';
-import { joinDetails } from '../../utils/text';
+import { SectionHeader } from '../../components/SectionHeader';
+import { useCurrentUser } from '../../hooks/useWorkspace';
+import { LanguageRow } from '../account/LanguageRow';
 import { SyncStatusRow } from '../sync/SyncStatusRow';
+import { UserSummaryCard } from '../users/UserSummaryCard';
+import { AdminSection } from './AdminSection';
 import { SignOutSheet } from './SignOutSheet';
 
-export function MoreScreen() {
-    const { t, i18n } = useTranslation();
+export function MoreScreen({ navigation }) {
+    const { t } = useTranslation();
     const user = useCurrentUser();
-    const organization = useOrganization();
-    const [openSheet, setOpenSheet] = useState(null);
-    const closeSheet = () => setOpenSheet(null);
+    const [isSigningOut, setIsSigningOut] = useState(false);
+    const openProfile = () => navigation.navigate('Profile');
 
     return (
         <Screen>
             <Header leading="none" title={t('common.tabs.More')} overlap={LEAD_CARD_OVERLAP} />
             <ScrollContent overlapsHeader>
-                <Card lead>
-                    <ListRow
-                        leading={<Avatar user={user} size={56} />}
-                        title={user.displayName}
-                        subtitle={joinDetails([t(`common.roles.${user.role}`), organization.name])}
-                    />
-                </Card>
+                <UserSummaryCard user={user} onPress={openProfile} />
                 <RowGroup>
                     <SyncStatusRow />
-                    <ListRow
-                        icon="globe"
-                        title={t('common.language')}
-                        subtitle={LANGUAGE_NAMES[i18n.language]}
-                        onPress={() => setOpenSheet('language')}
-                    />
+                    <LanguageRow />
                 </RowGroup>
+                {canManageUsers(user) && <AdminSection />}
+                <SectionHeader title={t('account.more.account')} />
                 <RowGroup>
+                    <ListRow icon="user" title={t('account.more.profile')} onPress={openProfile} />
+                    <ListRow
+                        icon="smartphone"
+                        title={t('account.devices.title')}
+                        onPress={() => navigation.navigate('Devices')}
+                    />
+                    <ListRow
+                        icon="trash-2"
+                        title={t('account.more.requestDeletion')}
+                        onPress={() => navigation.navigate('DataDeletion')}
+                    />
                     <ListRow
                         icon="log-out"
                         tone="red"
                         title={t('auth.signOut.action')}
-                        onPress={() => setOpenSheet('signOut')}
+                        onPress={() => setIsSigningOut(true)}
                     />
                 </RowGroup>
             </ScrollContent>
-            {openSheet === 'language' && <LanguageSheet onClose={closeSheet} />}
-            {openSheet === 'signOut' && <SignOutSheet onClose={closeSheet} />}
+            {isSigningOut && <SignOutSheet onClose={() => setIsSigningOut(false)} />}
         </Screen>
     );
 }
