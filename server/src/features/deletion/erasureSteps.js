@@ -1,0 +1,29 @@
+import { DELETED_USER_NAME } from '@chalkline/domain/deletion';
+import { queueSyncHint } from '../../realtime/events.js';
+import { endUserSessions } from '../auth/sessions.js';
+import { listActiveAdmins, reassignLedProjects } from '../users/queries.js';
+import { removeRequestNotifications } from './notifications.js';
+import { clearUserFields, deleteOwnNotifications } from './queries.js';
+
+async function reassignProjectsToAdmin(transaction, userId) {
+    const successor = (await listActiveAdmins(transaction)).find(({ id }) => id !== userId);
+    await reassignLedProjects(transaction, userId, successor.id);
+}
+
+// The row stays, because hours, defects and forms refer to it.
+async function eraseAccount(transaction, userId) {
+    await clearUserFields(transaction, userId, DELETED_USER_NAME);
+    queueSyncHint(transaction, { scope: 'organization' });
+}
+
+/**
+ * A feature that stores personal data adds its `(transaction, userId)` step here. All steps run in one transaction.
+ * Media that a step releases, with `recordRemovals` or `deleteMediaReferences`, is then deleted from the store.
+ */
+export const ERASURE_STEPS = [
+    endUserSessions,
+    deleteOwnNotifications,
+    removeRequestNotifications,
+    reassignProjectsToAdmin,
+    eraseAccount,
+];
