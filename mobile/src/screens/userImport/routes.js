@@ -1,1 +1,3 @@
-export const userImportRoutes = [];
+import { UserImportScreen } from './UserImportScreen';
+
+export const userImportRoutes = [{ name: 'UserImport', path: 'user-import', component: UserImportScreen }];

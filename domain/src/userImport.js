@@ -1,0 +1,3 @@
+export const MAX_IMPORT_ROWS = 2000;
+export const MAX_IMPORT_MEGABYTES = 2;
+export const MAX_IMPORT_BYTES = MAX_IMPORT_MEGABYTES * 1024 ** 2;
