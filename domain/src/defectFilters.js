@@ -37,3 +37,9 @@ export function matchesDefectFilter(defect, filter, today) {
         (filter.searchText === '' || matchesDefectSearch(defect, filter.searchText))
     );
 }
+
+/** Counts the criteria of `filter` that are set, apart from its search text. */
+export function countFilterCriteria({ statuses, priorities, responsibleIds, trades, isOverdue }) {
+    const listCount = [statuses, priorities, responsibleIds, trades].filter((values) => values.length > 0).length;
+    return isOverdue ? listCount + 1 : listCount;
+}

@@ -24,3 +24,12 @@ export async function insertDefectEvent(transaction, { text = '', photoIds = [],
         ],
     );
 }
+
+export async function listCommenterIds(transaction, defectId) {
+    const { rows } = await transaction.query(
+        `SELECT DISTINCT user_id AS "userId" FROM defect_events
+         WHERE org_id = $1 AND defect_id = $2 AND type = 'comment'`,
+        [transaction.orgId, defectId],
+    );
+    return rows.map((row) => row.userId);
+}

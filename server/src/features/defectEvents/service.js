@@ -20,5 +20,6 @@ export async function createDefectComment(transaction, actor, write) {
     await notifyAboutDefect(transaction, actor, defect, 'defect_commented', [
         ...defect.responsibleIds,
         defect.createdBy,
+        ...(await queries.listCommenterIds(transaction, defect.id)),
     ]);
 }

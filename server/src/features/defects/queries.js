@@ -53,3 +53,32 @@ export async function isProjectPlan(transaction, projectId, planId) {
     );
     return rowCount > 0;
 }
+
+/** The job's scan, which runs outside row-level security. Returns at most one row per organization. */
+export async function listEarliestUnremindedDueDates(pool) {
+    const { rows } = await pool.query(
+        `SELECT o.id AS "orgId", o.time_zone AS "timeZone", min(d.due_date) AS "dueDate"
+         FROM defects d JOIN organizations o ON o.id = d.org_id
+         WHERE d.status <> 'closed' AND d.due_date IS NOT NULL AND NOT EXISTS (
+             SELECT FROM overdue_reminders r
+             WHERE r.org_id = d.org_id AND r.defect_id = d.id AND r.due_date = d.due_date)
+         GROUP BY o.id`,
+    );
+    return rows;
+}
+
+/** Records a reminder for each overdue defect that has none for its due date, and returns those defects. */
+export async function insertOverdueReminders(transaction, today) {
+    const { rows } = await transaction.query(
+        `WITH reminders AS (
+             INSERT INTO overdue_reminders (org_id, defect_id, due_date)
+             SELECT org_id, id, due_date FROM defects WHERE org_id = $1 AND status <> 'closed' AND due_date < $2
+             ON CONFLICT DO NOTHING
+             RETURNING defect_id)
+         SELECT d.id, d.project_id AS "projectId", d.number, d.title, d.responsible_ids AS "responsibleIds"
+         FROM defects d JOIN reminders r ON r.defect_id = d.id
+         WHERE d.org_id = $1`,
+        [transaction.orgId, today],
+    );
+    return rows;
+}

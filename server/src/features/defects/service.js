@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { excludeIds, hasFields, pickChangedFields } from '@chalkline/domain/changes';
+import { buildChangeEvents } from '@chalkline/domain/defectHistory';
 import { DEFECT_DEFAULTS, defectCreateSchema, defectUpdateSchema, isDefectTransition } from '@chalkline/domain/defects';
 import { ConflictError, ForbiddenError, ValidationError } from '@chalkline/domain/errors';
 import { canEditDefect, canReassignDefect, canSetDefectStatus } from '@chalkline/domain/permissions/defects';
@@ -25,18 +26,17 @@ async function validateReferences(transaction, projectId, { photoIds = [], respo
     }
 }
 
-/** Adds an event to the history. `defect` is the record before `changes`. */
-function recordEvent(transaction, actor, write, { type, defect, changes = {} }) {
-    const changeEntries = Object.entries(changes).map(([field, to]) => [field, { from: defect[field], to }]);
-    return insertDefectEvent(transaction, {
-        id: randomUUID(),
-        projectId: defect.projectId,
-        defectId: defect.id,
-        userId: actor.id,
-        type,
-        changes: Object.fromEntries(changeEntries),
-        at: write.writtenAt,
-    });
+async function recordEvents(transaction, actor, write, defect, events) {
+    for (const event of events) {
+        await insertDefectEvent(transaction, {
+            ...event,
+            id: randomUUID(),
+            projectId: defect.projectId,
+            defectId: defect.id,
+            userId: actor.id,
+            at: write.writtenAt,
+        });
+    }
 }
 
 export async function createDefect(transaction, actor, write) {
@@ -46,32 +46,29 @@ export async function createDefect(transaction, actor, write) {
 
     const defect = { ...DEFECT_DEFAULTS, ...values, id: write.docId, createdBy: actor.id, createdAt: write.writtenAt };
     defect.number = await queries.insertDefect(transaction, defect);
-    await recordEvent(transaction, actor, write, { type: 'created', defect });
+    await recordEvents(transaction, actor, write, defect, [{ type: 'created' }]);
     await notifyAboutDefect(transaction, actor, defect, 'defect_assigned', defect.responsibleIds);
 }
 
 async function editDefect(transaction, actor, write, defect, values) {
     const project = getActorProject(actor, defect.projectId);
     const isReassignment = 'responsibleIds' in pickChangedFields(defect, values);
-    if (!canEditDefect(actor, project, defect) || (isReassignment && !canReassignDefect(actor, project, defect))) {
+    const canReassign = canReassignDefect(actor, project, defect);
+    if (!canEditDefect(actor, project, defect) || (isReassignment && !canReassign)) {
         throw new ForbiddenError(
             `User ${actor.id} cannot edit ${Object.keys(values).join(', ')} of defect ${defect.id}`,
         );
     }
-    const changes = pickChangedFields(defect, acceptLatestChanges(write, values));
-    const { responsibleIds, ...edits } = changes;
-    const addedResponsibleIds = excludeIds(responsibleIds ?? [], defect.responsibleIds);
-    await validateReferences(transaction, project.id, { ...edits, responsibleIds: addedResponsibleIds });
+    // A creator may repeat the current responsibleIds, but stamping them would overrule a lead's offline reassignment.
+    const { responsibleIds, ...otherValues } = values;
+    const changes = pickChangedFields(defect, acceptLatestChanges(write, canReassign ? values : otherValues));
+    const addedResponsibleIds = excludeIds(changes.responsibleIds ?? [], defect.responsibleIds);
+    await validateReferences(transaction, project.id, { ...changes, responsibleIds: addedResponsibleIds });
 
     const editedDefect = { ...defect, ...changes };
     await queries.saveDefect(transaction, editedDefect);
-    if (hasFields(edits)) {
-        await recordEvent(transaction, actor, write, { type: 'edited', defect, changes: edits });
-    }
-    if (responsibleIds) {
-        await recordEvent(transaction, actor, write, { type: 'assigned', defect, changes: { responsibleIds } });
-        await notifyAboutDefect(transaction, actor, editedDefect, 'defect_assigned', addedResponsibleIds);
-    }
+    await recordEvents(transaction, actor, write, defect, buildChangeEvents(defect, changes));
+    await notifyAboutDefect(transaction, actor, editedDefect, 'defect_assigned', addedResponsibleIds);
     return editedDefect;
 }
 
@@ -93,7 +90,7 @@ async function changeStatus(transaction, actor, write, defect, { status, reopenC
         status,
         reopenCount: isReopening ? reopenCount + 1 : reopenCount,
     });
-    await recordEvent(transaction, actor, write, { type: 'status', defect, changes: { status } });
+    await recordEvents(transaction, actor, write, defect, buildChangeEvents(defect, { status }));
     if (isReopening) {
         await notifyAboutDefect(transaction, actor, defect, 'defect_reopened', defect.responsibleIds);
     } else if (status === 'ready_for_check') {
