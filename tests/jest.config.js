@@ -16,6 +16,6 @@ module.exports = {
     testTimeout: 180_000,
     // react-query leaves a 5-minute cache timer behind each unmounted query.
     forceExit: true,
-    // The sync code is the same on both platforms, so its tests run once.
-    projects: [createProject('ios', ['screens', 'sync']), createProject('android', ['screens'])],
+    // The storage and sync code is the same on both platforms, so its tests run once.
+    projects: [createProject('ios', ['screens', 'storage', 'sync']), createProject('android', ['screens'])],
 };

@@ -34,6 +34,22 @@ const FINDINGS = {
     'water-stain': { title: 'Water stain on ceiling', priority: 'low', trade: 'Roofing' },
 };
 
+// Type, color, first point and last point.
+const MARKUP = {
+    'open-junction-box': ['arrow', 'red', [0.26, 0.88], [0.49, 0.48]],
+    'missing-guardrail': ['circle', 'red', [0.27, 0.25], [0.78, 0.8]],
+    'exposed-rebar': ['circle', 'yellow', [0.3, 0.06], [0.68, 0.88]],
+};
+
+// A second photo that shows where the finding is.
+const OVERVIEW_PHOTOS = { 'missing-guardrail': 'site-concrete-frame', 'exposed-rebar': 'site-steel-hall' };
+
+// The lead's comments, keyed by location.
+const COMMENTS = {
+    'Column C4': 'The structural engineer wants to see it before you patch it.',
+    'Office 0.04': 'Circuit E12 is locked off. The key is in the site office.',
+};
+
 const REPAIR_NOTES = {
     'pipe-penetration': 'Packed and sealed on both sides.',
     'broken-tile': 'Two tiles replaced and grouted.',
@@ -68,7 +84,7 @@ async function advanceDefect({ defect, finding, project, responsible, lead }, ta
     const stepTimes = { in_progress: '07:35', ready_for_check: '13:52', closed: '15:20' };
     for (const status of listStatusSteps('open', targetStatus)) {
         if (status === 'ready_for_check' && REPAIR_NOTES[finding]) {
-            const commentedAt = getDemoTime(dayOffset, '13:51');
+            const commentedAt = getDemoTime(dayOffset, stepTimes[status]);
             const photo = await responsible.createPhoto(project, `${finding}-repaired.jpg`, commentedAt);
             await responsible.createRecord(
                 'defectEvents',
@@ -86,11 +102,22 @@ async function advanceDefect({ defect, finding, project, responsible, lead }, ta
     }
 }
 
+function listAnnotations(photoName) {
+    const [type, color, ...points] = MARKUP[photoName] ?? [];
+    return type ? [{ type, color, points }] : [];
+}
+
 export async function createDemoDefect(user, project, finding, recordedAt, values) {
-    const photo = await user.createPhoto(project, `${finding}.jpg`, recordedAt);
+    const photoIds = [];
+    for (const name of [finding, OVERVIEW_PHOTOS[finding]].filter(Boolean)) {
+        const photo = await user.createPhoto(project, `${name}.jpg`, recordedAt, {
+            annotations: listAnnotations(name),
+        });
+        photoIds.push(photo.id);
+    }
     return user.createRecord(
         'defects',
-        { ...FINDINGS[finding], projectId: project.id, photoIds: [photo.id], ...values },
+        { ...FINDINGS[finding], projectId: project.id, photoIds, ...values },
         recordedAt,
     );
 }
@@ -107,6 +134,10 @@ export async function seedDefects({ people, projects }) {
                 responsibleIds: names.map((name) => people[name].id),
                 dueDate: dueInDays === null ? null : getDemoDate(dueInDays),
             });
+            if (COMMENTS[locationNote]) {
+                const comment = { defectId: defect.id, type: 'comment', text: COMMENTS[locationNote] };
+                await lead.createRecord('defectEvents', comment, getDemoTime(1 - ageInDays, '08:15'));
+            }
             await advanceDefect(
                 { defect, finding, project, lead, responsible: people[names[0]] },
                 status,

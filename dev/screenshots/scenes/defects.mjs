@@ -1,13 +1,76 @@
 import { LOGINS } from '../../demo/logins.mjs';
 import { defineScene } from '../scene.mjs';
 
-defineScene('defect list and detail', async (app) => {
+defineScene('defect list, search and filter', async (app) => {
     await app.signIn(LOGINS.lead);
     await app.openProject('Hall 3', 'defects');
     await app.capture('defects');
+    await app.fillField(app.t('defects.filter.search'), 'water');
+    await app.expectText(app.t('defects.closedSection'));
+    await app.capture('defects-search');
+    await app.fillField(app.t('defects.filter.search'), '#999');
+    await app.expectText(app.t('common.noResults.title'));
+    await app.capture('defects-no-results');
+    await app.pressControl(app.t('common.clearSearch'));
+    await app.pressControl(app.t('defects.filter.title'));
+    await app.pressControl(app.t('defects.priority.critical'));
+    await app.pressControl(app.t('defects.filter.overdue'));
+    await app.capture('defects-filter');
+    await app.pressControl(app.t('common.done'));
+    await app.capture('defects-filtered');
+});
+
+defineScene('several defects at once', async (app) => {
+    await app.signIn(LOGINS.lead);
+    await app.openProject('Hall 3', 'defects');
+    await app.setOffline(true);
+    await app.pressControl(app.t('defects.bulk.select'));
+    await app.pressControl('Live wires in open junction box', 'checkbox');
+    await app.pressControl('Rebar exposed on column', 'checkbox');
+    await app.pressControl('Pipe opening not fire-stopped', 'checkbox');
+    await app.capture('defects-selection');
+    await app.pressControl(app.t('defects.bulk.reassign.action'));
+    await app.pressControl('Marek Kowalski');
+    await app.capture('defects-reassign');
+    await app.pressControl(app.t('common.close'));
+    await app.findText(app.t('defects.bulk.reassign.title')).waitFor({ state: 'hidden' });
+    await app.pressControl(app.t('defects.bulk.close.action'));
+    await app.capture('defects-close');
+    await app.pressControl(app.t('defects.bulk.close.confirm', { count: 3 }));
+    await app.expectText(app.t('defects.bulk.skipped', { count: 2 }));
+    await app.capture('defects-skipped');
+});
+
+defineScene('checking a repair', async (app) => {
+    await app.signIn(LOGINS.lead);
+    await app.pressText(app.t('defects.toCheck.title'));
+    await app.capture('defects-to-check');
     await app.pressText('Pipe opening not fire-stopped');
     await app.capture('defect-detail');
+    await app.setOffline(true);
     await app.pressControl(app.t('defects.actions.open'));
+    await app.expectText(app.t('defects.comment.open.hint'));
     await app.pressControl(app.t('defects.comment.open.submit'));
     await app.capture('defect-reopen');
+    await app.fillField(app.t('defects.comment.open.text'), 'The label is missing on the corridor side.');
+    await app.pressControl(app.t('defects.comment.open.submit'));
+    await app.findText(app.t('defects.history.created')).scrollIntoViewIfNeeded();
+    await app.capture('defect-history');
+});
+
+defineScene('defects of a worker', async (app) => {
+    await app.signIn(LOGINS.worker);
+    await app.capture('home-worker');
+    await app.pressControl(app.t('common.seeAll'));
+    await app.capture('defects-mine');
+    await app.pressText('Rebar exposed on column');
+    await app.capture('defect-detail-worker');
+    await app.pressControl(app.t('defects.actions.ready_for_check'));
+    await app.capture('defect-ready-for-check');
+});
+
+defineScene('no assigned defects', async (app) => {
+    await app.signIn(LOGINS.newWorker);
+    await app.pressControl(`${app.t('defects.mine.title')}: 0`);
+    await app.capture('defects-mine-empty');
 });

@@ -4,7 +4,7 @@ import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
-export function Pill({ label, icon, isSelected = false, ...props }) {
+export function Pill({ label, icon, isSelected = false, hidesLabel, ...props }) {
     const color = isSelected ? colors.onDark : colors.text;
     return (
         <Touchable
@@ -15,9 +15,11 @@ export function Pill({ label, icon, isSelected = false, ...props }) {
             {...props}
         >
             {icon && <Icon name={icon} size={16} color={color} />}
-            <AppText variant="control" color={color} numberOfLines={1} style={styles.label}>
-                {label}
-            </AppText>
+            {!hidesLabel && (
+                <AppText variant="control" color={color} numberOfLines={1} style={styles.label}>
+                    {label}
+                </AppText>
+            )}
         </Touchable>
     );
 }

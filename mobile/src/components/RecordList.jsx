@@ -32,6 +32,7 @@ export function RecordList({
             ListHeaderComponent={header && <View style={styles.header}>{header}</View>}
             ListEmptyComponent={<QueryPlaceholder query={query}>{emptyState}</QueryPlaceholder>}
             maintainVisibleContentPosition={{ disabled: true }}
+            keyboardDismissMode="on-drag"
             onEndReached={query.loadMore}
             onEndReachedThreshold={1}
             {...listProps}

@@ -1,3 +1,4 @@
+import { hasFields, pickChangedFields } from '@chalkline/domain/changes';
 import { listStatusSteps } from '@chalkline/domain/defects';
 import { buildPhotoWrites } from './photoWrites';
 import { useWorkspace } from './useWorkspace';
@@ -40,5 +41,25 @@ export function useDefectProgress() {
     return async function saveProgress(defect, { status, comment }) {
         const commentWrites = comment ? await buildCommentWrites(workspace, defect, comment) : [];
         await workspace.saveWrites([...commentWrites, ...(status ? buildStatusWrites(defect, status) : [])]);
+    };
+}
+
+function buildUpdateWrites(defect, { status, ...fields }) {
+    if (status) {
+        return buildStatusWrites(defect, status);
+    }
+    const payload = pickChangedFields(defect, fields);
+    return hasFields(payload) ? [{ op: 'update', collection: 'defects', docId: defect.id, payload }] : [];
+}
+
+/** Returns `updateDefects(defects, changes)`, where `changes` holds either a `status` or other fields. */
+export function useBulkDefectUpdate() {
+    const { saveWrites } = useWorkspace();
+    return async function updateDefects(defects, changes) {
+        const writeGroups = defects.map((defect) => buildUpdateWrites(defect, changes));
+        // One group per defect, so that a refused one is shown, retried and discarded alone.
+        for (const writes of writeGroups.filter((group) => group.length > 0)) {
+            await saveWrites(writes);
+        }
     };
 }

@@ -1,23 +1,74 @@
+import { EMPTY_DEFECT_FILTER } from '@chalkline/domain/defectFilters';
+import { hasLeadRights } from '@chalkline/domain/permissions/roles';
 import {
+    countAssignedDefects,
     countDefectsByStatus,
-    listAssignedDefects,
-    listDefectEvents,
-    listProjectDefects,
-} from '../storage/queries/defects';
+    countDefectsToCheck,
+    listDefectFilterOptions,
+} from '../storage/queries/defectCounts';
+import { listAssignedDefects, listDefects } from '../storage/queries/defects';
+import { listProjects } from '../storage/queries/projects';
+import { useDebouncedValue } from './useDebouncedValue';
+import { useFormatters } from './useFormatters';
 import { usePagedRecordQuery, useRecordQuery } from './useRecords';
-import { useWorkspace } from './useWorkspace';
+import { useCurrentUser, useWorkspace } from './useWorkspace';
 
-export function useProjectDefects(params) {
-    return usePagedRecordQuery({ name: 'projectDefects', collections: ['defects'], read: listProjectDefects, params });
+const SEARCH_DELAY_MS = 200;
+const TO_CHECK_FILTER = { ...EMPTY_DEFECT_FILTER, statuses: ['ready_for_check'] };
+
+async function listLedProjectIds(records, user) {
+    const projects = await listProjects(records);
+    return projects.filter((project) => hasLeadRights(user, project)).map((project) => project.id);
 }
 
-export function useMyDefects(limit) {
+export function useProjectDefects(projectId, filter) {
+    const today = useFormatters().getToday();
+    const searchText = useDebouncedValue(filter.searchText, SEARCH_DELAY_MS);
+    return usePagedRecordQuery({
+        name: 'projectDefects',
+        collections: ['defects'],
+        read: listDefects,
+        params: { projectIds: [projectId], filter: { ...filter, searchText }, today },
+    });
+}
+
+export function useMyDefects() {
     const { userId } = useWorkspace();
-    return useRecordQuery({
+    return usePagedRecordQuery({
         name: 'myDefects',
         collections: ['defects'],
         read: listAssignedDefects,
-        params: { userId, limit },
+        params: { userId },
+    });
+}
+
+export function useMyDefectCount() {
+    const { userId } = useWorkspace();
+    return useRecordQuery({
+        name: 'myDefectCount',
+        collections: ['defects'],
+        read: countAssignedDefects,
+        params: { userId },
+    });
+}
+
+export function useDefectsToCheck() {
+    return usePagedRecordQuery({
+        name: 'defectsToCheck',
+        collections: ['defects', 'projects'],
+        read: async (records, { user, ...params }) =>
+            listDefects(records, { ...params, projectIds: await listLedProjectIds(records, user) }),
+        params: { user: useCurrentUser(), filter: TO_CHECK_FILTER, today: useFormatters().getToday() },
+    });
+}
+
+export function useDefectsToCheckCount() {
+    return useRecordQuery({
+        name: 'defectsToCheckCount',
+        collections: ['defects', 'projects'],
+        read: async (records, { user }) =>
+            countDefectsToCheck(records, { projectIds: await listLedProjectIds(records, user) }),
+        params: { user: useCurrentUser() },
     });
 }
 
@@ -30,11 +81,11 @@ export function useDefectCounts(projectId) {
     });
 }
 
-export function useDefectEvents(defectId) {
+export function useDefectFilterOptions(projectId) {
     return useRecordQuery({
-        name: 'defectEvents',
-        collections: ['defectEvents'],
-        read: listDefectEvents,
-        params: { defectId },
+        name: 'defectFilterOptions',
+        collections: ['defects'],
+        read: listDefectFilterOptions,
+        params: { projectId },
     });
 }

@@ -1,3 +1,4 @@
+import { STATUSES_WITH_COMMENT } from '@chalkline/domain/defectHistory';
 import { canSetDefectStatus } from '@chalkline/domain/permissions/defects';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
@@ -23,8 +24,6 @@ const TARGET_BUTTONS = {
     closed: { icon: 'check' },
 };
 
-const TARGETS_WITH_COMMENT = ['open', 'ready_for_check'];
-
 export function DefectActions({ defect, project }) {
     const { t } = useTranslation();
     const navigation = useNavigation();
@@ -35,7 +34,7 @@ export function DefectActions({ defect, project }) {
     );
 
     const setStatus = useAction(async (status) => {
-        if (TARGETS_WITH_COMMENT.includes(status)) {
+        if (STATUSES_WITH_COMMENT.includes(status)) {
             navigation.navigate('DefectComment', { defectId: defect.id, status });
             return;
         }

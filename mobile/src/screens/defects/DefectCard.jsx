@@ -3,29 +3,43 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { AvatarStack } from '../../components/Avatar';
 import { Card } from '../../components/Card';
+import { CheckMark } from '../../components/CheckMark';
 import { Photo } from '../../components/photos/Photo';
 import { SyncCaption } from '../../components/SyncState';
-import { spacing } from '../../constants/theme';
+import { colors, spacing } from '../../constants/theme';
 import { useProject } from '../../hooks/useProjects';
 import { useRecord } from '../../hooks/useRecords';
 import { useUserLookup } from '../../hooks/useUsers';
 import { DefectChips } from './DefectChips';
 import { DueDate } from './DueDate';
 
-export function DefectCard({ defect, showsProject }) {
+/** With a `selection` (see useSelection), a long press selects the card, and so does a tap while it is active. */
+export function DefectCard({ defect, showsProject, selection }) {
     const navigation = useNavigation();
     const getUser = useUserLookup();
     const { data: photo } = useRecord('fileItems', defect.photoIds[0]);
     const { data: project } = useProject(defect.projectId);
     const details = showsProject ? [project?.name, defect.locationNote] : [defect.locationNote, defect.trade];
+    const isSelected = selection?.hasId(defect.id);
+    const toggleSelected = selection && (() => selection.toggleId(defect.id));
+    const controlProps = selection?.isActive
+        ? { role: 'checkbox', 'aria-checked': isSelected, onPress: toggleSelected }
+        : { onPress: () => navigation.navigate('DefectDetail', { defectId: defect.id }) };
 
     return (
         <Card
             aria-label={defect.title}
-            onPress={() => navigation.navigate('DefectDetail', { defectId: defect.id })}
-            style={styles.card}
+            onLongPress={toggleSelected}
+            style={[styles.card, isSelected && styles.selected]}
+            {...controlProps}
         >
-            <Photo photo={photo} style={styles.photo} />
+            <Photo photo={photo} style={styles.photo}>
+                {selection?.isActive && (
+                    <View style={styles.checkMark}>
+                        <CheckMark isChecked={isSelected} />
+                    </View>
+                )}
+            </Photo>
             <View style={styles.content}>
                 <AppText variant="cardTitle" numberOfLines={2}>
                     {defect.title}
@@ -46,6 +60,8 @@ export function DefectCard({ defect, showsProject }) {
 
 const styles = StyleSheet.create({
     card: { flexDirection: 'row', padding: spacing.md, paddingBottom: 10 },
+    selected: { boxShadow: `inset 0 0 0 2px ${colors.primary}` },
+    checkMark: { position: 'absolute', top: 6, left: 6, borderRadius: 8, backgroundColor: colors.card },
     photo: { width: 84, height: 96 },
     content: { flex: 1, gap: 2 },
     footer: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: spacing.sm },

@@ -1,3 +1,4 @@
+import { listRepairPhotoIds } from '@chalkline/domain/defectHistory';
 import { canEditDefect } from '@chalkline/domain/permissions/defects';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
@@ -7,6 +8,7 @@ import { RecordGate } from '../../components/RecordGate';
 import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
 import { SyncBanner } from '../../components/SyncState';
+import { useDefectHistory } from '../../hooks/useDefectHistory';
 import { useProject } from '../../hooks/useProjects';
 import { useRecord } from '../../hooks/useRecords';
 import { useCurrentUser } from '../../hooks/useWorkspace';
@@ -20,6 +22,7 @@ function DefectDetail({ defect }) {
     const navigation = useNavigation();
     const user = useCurrentUser();
     const { data: project } = useProject(defect.projectId);
+    const { data: history = [] } = useDefectHistory(defect.id);
     const editButton = (
         <IconButton
             icon="edit-2"
@@ -36,9 +39,9 @@ function DefectDetail({ defect }) {
             />
             <ScrollContent>
                 <SyncBanner syncState={defect.syncState} />
-                <DefectPhotos defect={defect} />
+                <DefectPhotos defect={defect} repairPhotoIds={listRepairPhotoIds(defect, history)} />
                 <DefectFacts defect={defect} />
-                <DefectHistory defect={defect} />
+                <DefectHistory defect={defect} history={history} />
             </ScrollContent>
             <DefectActions defect={defect} project={project} />
         </Screen>

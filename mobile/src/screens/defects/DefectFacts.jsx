@@ -6,6 +6,7 @@ import { IconText } from '../../components/IconText';
 import { colors, spacing } from '../../constants/theme';
 import { useUserLookup } from '../../hooks/useUsers';
 import { joinDetails } from '../../utils/text';
+import { PlanExcerpt } from '../plans/PlanExcerpt';
 import { DefectChips } from './DefectChips';
 import { DueDate } from './DueDate';
 
@@ -28,16 +29,19 @@ export function DefectFacts({ defect }) {
                 )}
             </View>
             <Divider />
-            <View style={styles.facts}>
-                <IconText icon="users" {...FACT_PROPS}>
-                    {defect.responsibleIds.map((id) => getUser(id).displayName).join(', ')}
-                </IconText>
-                <DueDate defect={defect} {...FACT_PROPS} />
-                {location !== '' && (
-                    <IconText icon="map-pin" {...FACT_PROPS}>
-                        {location}
+            <View style={styles.row}>
+                <View style={styles.facts}>
+                    <IconText icon="users" {...FACT_PROPS}>
+                        {defect.responsibleIds.map((id) => getUser(id).displayName).join(', ')}
                     </IconText>
-                )}
+                    <DueDate defect={defect} {...FACT_PROPS} />
+                    {location !== '' && (
+                        <IconText icon="map-pin" {...FACT_PROPS}>
+                            {location}
+                        </IconText>
+                    )}
+                </View>
+                <PlanExcerpt defect={defect} />
             </View>
         </Card>
     );
@@ -45,5 +49,6 @@ export function DefectFacts({ defect }) {
 
 const styles = StyleSheet.create({
     card: { gap: 10 },
-    facts: { gap: spacing.sm },
+    row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+    facts: { flex: 1, gap: spacing.sm },
 });

@@ -8,10 +8,10 @@ import { PhotoGrid } from '../../components/photos/PhotoGrid';
 import { SectionHeader } from '../../components/SectionHeader';
 import { SyncCaption } from '../../components/SyncState';
 import { colors, radii, spacing } from '../../constants/theme';
-import { useDefectEvents } from '../../hooks/useDefects';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useRecordsById } from '../../hooks/useRecords';
 import { useUserLookup } from '../../hooks/useUsers';
+import { FieldChanges } from './FieldChanges';
 
 function EventRow({ event }) {
     const { t } = useTranslation();
@@ -32,6 +32,7 @@ function EventRow({ event }) {
                     </AppText>
                     <SyncCaption syncState={event.syncState} details={[formatDateTime(event.at)]} />
                 </View>
+                {event.type !== 'status' && <FieldChanges changes={event.changes} />}
                 {event.text !== '' && (
                     <View style={styles.comment}>
                         <AppText selectable>{event.text}</AppText>
@@ -43,15 +44,9 @@ function EventRow({ event }) {
     );
 }
 
-// The server writes the 'created' event, so an unsent defect has none yet.
-function buildPendingCreatedEvent({ id, createdBy, createdAt, syncState }) {
-    return { id, type: 'created', userId: createdBy, at: createdAt, text: '', photoIds: [], syncState };
-}
-
-export function DefectHistory({ defect }) {
+export function DefectHistory({ defect, history }) {
     const { t } = useTranslation();
     const navigation = useNavigation();
-    const { data: events = [] } = useDefectEvents(defect.id);
     return (
         <Card>
             <SectionHeader
@@ -59,10 +54,9 @@ export function DefectHistory({ defect }) {
                 actionLabel={t('defects.comment.add')}
                 onAction={() => navigation.navigate('DefectComment', { defectId: defect.id })}
             />
-            {events.map((event) => (
+            {history.map((event) => (
                 <EventRow key={event.id} event={event} />
             ))}
-            {!events.some(({ type }) => type === 'created') && <EventRow event={buildPendingCreatedEvent(defect)} />}
         </Card>
     );
 }

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../components/ListRow';
 import { QueryPlaceholder } from '../../components/QueryPlaceholder';
@@ -10,12 +11,18 @@ const VISIBLE_COUNT = 5;
 
 export function MyDefectsSection() {
     const { t } = useTranslation();
-    const query = useMyDefects(VISIBLE_COUNT);
+    const navigation = useNavigation();
+    const query = useMyDefects();
+    const defects = query.data?.slice(0, VISIBLE_COUNT) ?? [];
     return (
         <>
-            <SectionHeader title={t('defects.mine.title')} />
-            {query.data?.length > 0 ? (
-                query.data.map((defect) => <DefectCard key={defect.id} defect={defect} showsProject />)
+            <SectionHeader
+                title={t('defects.mine.title')}
+                actionLabel={t('common.seeAll')}
+                onAction={defects.length > 0 ? () => navigation.navigate('MyDefects') : undefined}
+            />
+            {defects.length > 0 ? (
+                defects.map((defect) => <DefectCard key={defect.id} defect={defect} showsProject />)
             ) : (
                 <QueryPlaceholder query={query}>
                     <RowGroup>

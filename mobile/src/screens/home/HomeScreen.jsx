@@ -1,11 +1,13 @@
 import { TZDate } from '@date-fns/tz';
 import { useTranslation } from 'react-i18next';
-import { Header } from '../../components/Header';
+import { Header, LEAD_CARD_OVERLAP } from '../../components/Header';
 import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
+import { StatTileGrid } from '../../components/StatTile';
 import { useNow } from '../../hooks/useNow';
 import { useCurrentUser, useOrganization } from '../../hooks/useWorkspace';
 import { NewDefectButton } from '../defectForm/NewDefectButton';
+import { DefectsToCheckTile, MyDefectsTile } from '../defects/DefectTiles';
 import { MyDefectsSection } from '../defects/MyDefectsSection';
 import { SyncBadge } from '../sync/SyncBadge';
 
@@ -25,6 +27,7 @@ function HomeHeader() {
             leading="none"
             overline={t(`home.greeting.${getDayPeriod(hour)}`)}
             title={user.displayName}
+            overlap={LEAD_CARD_OVERLAP}
             actions={<SyncBadge />}
         />
     );
@@ -34,7 +37,11 @@ export function HomeScreen() {
     return (
         <Screen>
             <HomeHeader />
-            <ScrollContent>
+            <ScrollContent overlapsHeader>
+                <StatTileGrid>
+                    <MyDefectsTile />
+                    <DefectsToCheckTile />
+                </StatTileGrid>
                 <NewDefectButton />
                 <MyDefectsSection />
             </ScrollContent>

@@ -1,0 +1,97 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { BottomBar } from '../../components/BottomBar';
+import { Button } from '../../components/Button';
+import { ButtonRow } from '../../components/ButtonRow';
+import { ConfirmSheet } from '../../components/ConfirmSheet';
+import { SectionHeader } from '../../components/SectionHeader';
+import { spacing } from '../../constants/theme';
+import { useAction } from '../../hooks/useAction';
+import { useBulkDefectUpdate } from '../../hooks/useDefectProgress';
+import { showSuccess } from '../../utils/feedback';
+import { DueDateSheet } from '../defectForm/DueDateSheet';
+import { ReassignSheet } from './ReassignSheet';
+import { SkippedDefectsSheet } from './SkippedDefectsSheet';
+import { useBulkRules } from './useBulkRules';
+
+/** The bar that applies one of `actions` to the selected `defects`. */
+export function BulkActions({ actions, defects, onDone }) {
+    const { t } = useTranslation();
+    const { getProject, getSkipReason } = useBulkRules();
+    const updateDefects = useBulkDefectUpdate();
+    const [openAction, setOpenAction] = useState(null);
+    const [result, setResult] = useState(null);
+    const closeSheet = () => setOpenAction(null);
+    const count = defects.length;
+
+    const applyAction = useAction(async (action, changes) => {
+        const outcomes = defects.map((defect) => ({ defect, skipReason: getSkipReason(action, defect, changes) }));
+        const acceptedDefects = outcomes.filter(({ skipReason }) => !skipReason).map(({ defect }) => defect);
+        const skips = outcomes.filter(({ skipReason }) => skipReason);
+        await updateDefects(acceptedDefects, changes);
+        closeSheet();
+        const summary = t(`defects.bulk.${action}.saved`, { count: acceptedDefects.length });
+        if (skips.length > 0) {
+            setResult({ summary, skips });
+        } else {
+            showSuccess(summary);
+            onDone();
+        }
+    });
+
+    return (
+        <>
+            <BottomBar>
+                <View style={styles.bar}>
+                    <SectionHeader
+                        title={t('defects.bulk.selectedCount', { count })}
+                        actionLabel={t('common.cancel')}
+                        onAction={onDone}
+                    />
+                    <ButtonRow>
+                        {actions.map((action) => (
+                            <Button
+                                key={action}
+                                compact
+                                variant={action === 'close' ? 'primary' : 'secondary'}
+                                label={t(`defects.bulk.${action}.action`)}
+                                disabled={count === 0}
+                                onPress={() => setOpenAction(action)}
+                            />
+                        ))}
+                    </ButtonRow>
+                </View>
+            </BottomBar>
+            {openAction === 'reassign' && (
+                <ReassignSheet
+                    projects={defects.map(getProject)}
+                    onConfirm={(responsibleIds) => applyAction.run('reassign', { responsibleIds })}
+                    onClose={closeSheet}
+                />
+            )}
+            {openAction === 'dueDate' && (
+                <DueDateSheet
+                    value={null}
+                    onChange={(dueDate) => applyAction.run('dueDate', { dueDate })}
+                    onClose={closeSheet}
+                />
+            )}
+            {openAction === 'close' && (
+                <ConfirmSheet
+                    title={t('defects.bulk.close.title', { count })}
+                    message={t('defects.bulk.close.message')}
+                    confirmLabel={t('defects.bulk.close.confirm', { count })}
+                    isBusy={applyAction.isPending}
+                    onConfirm={() => applyAction.run('close', { status: 'closed' })}
+                    onClose={closeSheet}
+                />
+            )}
+            {result && <SkippedDefectsSheet {...result} onClose={onDone} />}
+        </>
+    );
+}
+
+const styles = StyleSheet.create({
+    bar: { gap: spacing.md },
+});
