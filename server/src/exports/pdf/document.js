@@ -1,6 +1,6 @@
 import { once } from 'node:events';
 import { setImmediate } from 'node:timers/promises';
-import PDFDocument from 'pdfkit';
+import { PDFDocument } from 'pdfkit';
 import { applyTextStyle, drawTextLine } from './text.js';
 import { colors, fonts, margins, spacing, textStyles } from './theme.js';
 
