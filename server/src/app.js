@@ -17,6 +17,7 @@ import { createUserImportRoutes } from './features/userImport/routes.js';
 import { createUserRoutes } from './features/users/routes.js';
 import { requireAccessToken } from './http/authentication.js';
 import { createErrorHandler } from './http/errorHandler.js';
+import { logRequests } from './http/requestLog.js';
 import { requireSecureTransport } from './http/transport.js';
 
 function forbidCaching(request, response, next) {
@@ -28,7 +29,7 @@ export function createApp(context, transport) {
     const app = express();
     app.set('trust proxy', transport.isTrustedProxy);
     app.set('etag', false);
-    app.use(helmet(), forbidCaching, requireSecureTransport(transport));
+    app.use(logRequests(context.logger), helmet(), forbidCaching, requireSecureTransport(transport));
     app.use(compression(), express.json({ limit: MAX_JSON_BYTES }));
 
     app.get('/health', async (request, response) => {

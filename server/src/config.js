@@ -18,7 +18,15 @@ const serverSchema = databaseSchema
         TLS_KEY_FILE: textSchema.optional(),
         TRUST_PROXY: textSchema.optional(),
     })
-    .refine((config) => (config.TLS_CERT_FILE && config.TLS_KEY_FILE) || config.TRUST_PROXY, {
+    .refine((config) => config.TLS_KEY_FILE || !config.TLS_CERT_FILE, {
+        path: ['TLS_KEY_FILE'],
+        error: 'is not set, but TLS_CERT_FILE is',
+    })
+    .refine((config) => config.TLS_CERT_FILE || !config.TLS_KEY_FILE, {
+        path: ['TLS_CERT_FILE'],
+        error: 'is not set, but TLS_KEY_FILE is',
+    })
+    .refine((config) => config.TLS_CERT_FILE || config.TLS_KEY_FILE || config.TRUST_PROXY, {
         path: ['TLS_CERT_FILE'],
         error: 'and TLS_KEY_FILE must both be set, unless TRUST_PROXY names a TLS proxy',
     });
@@ -40,4 +48,13 @@ export function readDatabaseUrl(environment) {
 
 export function readServerConfig(environment) {
     return parseEnvironment(serverSchema, environment);
+}
+
+/** Returns `parseValue(config[name])`. If that throws, the error names the variable. */
+export function parseVariable(config, name, parseValue) {
+    try {
+        return parseValue(config[name]);
+    } catch (error) {
+        throw new ConfigurationError(`${name} is invalid: ${error.message}`);
+    }
 }

@@ -1,6 +1,7 @@
 import { ApiError } from '@chalkline/domain/errors';
 import { readDatabaseUrl } from '../config.js';
 import { translateDatabaseError } from '../db/errors.js';
+import { assertDatabaseMigrated } from '../db/migrate.js';
 import { createPool } from '../db/pool.js';
 import { createWriteQueue } from '../db/writeQueue.js';
 import { createLogger } from '../logger.js';
@@ -27,7 +28,9 @@ export async function runCommand(task) {
 /** Runs `task(context)` as an operator command on `DATABASE_URL`. */
 export function runDatabaseCommand(task) {
     return runCommand(async () => {
-        const pool = createPool(readDatabaseUrl(process.env), createLogger());
+        const databaseUrl = readDatabaseUrl(process.env);
+        await assertDatabaseMigrated(databaseUrl);
+        const pool = createPool(databaseUrl, createLogger());
         await task({ pool, writeQueue: createWriteQueue() });
         await pool.end();
     });

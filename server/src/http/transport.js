@@ -1,16 +1,25 @@
+import { createPrivateKey, X509Certificate } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import http from 'node:http';
 import https from 'node:https';
+import { createSecureContext } from 'node:tls';
 import { ApiError } from '@chalkline/domain/errors';
 import proxyAddress from 'proxy-addr';
-import { ConfigurationError } from '../config.js';
+import { parseVariable } from '../config.js';
 
-function parseVariable(config, name, parseValue) {
-    try {
-        return parseValue(config[name]);
-    } catch (error) {
-        throw new ConfigurationError(`${name} is invalid: ${error.message}`);
+function readCertificate(filePath) {
+    const cert = readFileSync(filePath);
+    // Throws unless the file holds a PEM certificate chain.
+    createSecureContext({ cert });
+    return cert;
+}
+
+function readPrivateKey(filePath, cert) {
+    const key = readFileSync(filePath);
+    if (!new X509Certificate(cert).checkPrivateKey(createPrivateKey(key))) {
+        throw new Error('the key does not belong to the certificate in TLS_CERT_FILE');
     }
+    return key;
 }
 
 function compileProxyList(text = '') {
@@ -21,8 +30,8 @@ function compileProxyList(text = '') {
 export function createProductionTransport(config) {
     const isTrustedProxy = parseVariable(config, 'TRUST_PROXY', compileProxyList);
     if (config.TLS_CERT_FILE) {
-        const cert = parseVariable(config, 'TLS_CERT_FILE', readFileSync);
-        const key = parseVariable(config, 'TLS_KEY_FILE', readFileSync);
+        const cert = parseVariable(config, 'TLS_CERT_FILE', readCertificate);
+        const key = parseVariable(config, 'TLS_KEY_FILE', (filePath) => readPrivateKey(filePath, cert));
         return {
             isTrustedProxy,
             createServer: (app) => https.createServer({ cert, key, minVersion: 'TLSv1.2' }, app),

@@ -23,7 +23,7 @@ export async function receiveUpload(request, { maxBytes }, task) {
     if (Number(request.get('Content-Length')) > maxBytes + MAX_MULTIPART_OVERHEAD_BYTES) {
         throw createSizeError(maxBytes);
     }
-    const limits = { fileSize: maxBytes, files: 1, fields: 10, fieldSize: 4096 };
+    const limits = { fileSize: maxBytes, files: 1, fields: 10, fieldSize: 4096, fieldNestingDepth: 0 };
     const parseMultipart = promisify(multer({ dest: tmpdir(), limits, defParamCharset: 'utf8' }).single('file'));
     await parseMultipart(request, request.res).catch((error) => {
         throw translateUploadError(error, maxBytes);

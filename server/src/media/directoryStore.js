@@ -1,10 +1,14 @@
-import { createWriteStream } from 'node:fs';
+import { accessSync, constants, createWriteStream, mkdirSync } from 'node:fs';
 import { mkdir, open, rename, rm, stat } from 'node:fs/promises';
 import path from 'node:path';
 import { pipeline } from 'node:stream/promises';
 
 /** A media store on the file system. Object names come from the server, never from a client. */
 export function createDirectoryStore(rootDirectory) {
+    // An unusable directory fails at start-up, not at the first upload.
+    mkdirSync(rootDirectory, { recursive: true });
+    accessSync(rootDirectory, constants.W_OK);
+
     const getPath = (name) => path.join(rootDirectory, name);
 
     return {

@@ -47,3 +47,10 @@ export async function storeMediaObject(mediaStore, orgId, file) {
     }
     return { storageKey, mimeType, sizeBytes: file.size, width: image?.width ?? null, height: image?.height ?? null };
 }
+
+/** Deletes the original and the variants of `storageKey` from the store. */
+export async function deleteMediaObject(mediaStore, orgId, storageKey) {
+    for (const variant of ['original', ...Object.keys(VARIANT_EDGES_PX)]) {
+        await mediaStore.deleteObject(getObjectName(orgId, storageKey, variant));
+    }
+}

@@ -3,9 +3,11 @@ import { ForbiddenError, NotFoundError } from '@chalkline/domain/errors';
 import { WebSocketServer } from 'ws';
 import { assertSessionActive } from '../features/auth/actor.js';
 import { toApiError } from '../http/errorHandler.js';
+import { startRequestLog } from '../http/requestLog.js';
 import { createHub } from './hub.js';
 import { startEventListener } from './listener.js';
 
+const SOCKET_PATH = '/ws';
 const MAX_FRAME_BYTES = 64 * 1024;
 const HEARTBEAT_INTERVAL_MS = 30_000;
 
@@ -14,7 +16,7 @@ async function authenticateUpgrade(context, transport, request) {
         throw new ForbiddenError('The upgrade did not arrive as HTTPS through a trusted proxy');
     }
     const [path, query] = request.url.split('?');
-    if (path !== '/ws') {
+    if (path !== SOCKET_PATH) {
         throw new NotFoundError();
     }
     const session = await context.accessTokens.verifyToken(new URLSearchParams(query).get('token'));
@@ -51,16 +53,21 @@ export async function startRealtime(context, { httpServer, transport, databaseUr
     });
 
     httpServer.on('upgrade', async (request, tcpSocket, head) => {
+        const logResponse = startRequestLog(logger, request);
         tcpSocket.on('error', () => tcpSocket.destroy());
         try {
             const session = await authenticateUpgrade(context, transport, request);
             socketServer.handleUpgrade(request, tcpSocket, head, (socket) => {
+                logResponse({ route: SOCKET_PATH, status: 101 });
                 socket.on('error', (error) => logger.debug({ error }, 'Socket failed'));
                 startHeartbeat(socket);
                 hub.addConnection({ socket, session });
             });
         } catch (error) {
             const { status } = toApiError(error, logger);
+            logResponse({ route: status === 404 ? null : SOCKET_PATH, status });
+            // No timeout applies after an upgrade request, so a client could hold a half-closed socket open.
+            tcpSocket.once('finish', () => tcpSocket.destroy());
             tcpSocket.end(`HTTP/1.1 ${status} ${STATUS_CODES[status]}\r\nConnection: close\r\n\r\n`);
         }
     });

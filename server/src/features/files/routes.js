@@ -20,7 +20,7 @@ async function sendObject(request, response, { mediaStore, objectName, mimeType 
         response.set('Content-Range', `bytes */${size}`);
         throw new ApiError(416, 'range_not_satisfiable', `The range lies outside the file's ${size} bytes`);
     }
-    const range = ranges?.length === 1 ? ranges[0] : undefined;
+    const range = ranges?.type === 'bytes' && ranges.length === 1 ? ranges[0] : undefined;
     const stream = await mediaStore.openObject(objectName, range);
     if (range) {
         response.status(206).set('Content-Range', `bytes ${range.start}-${range.end}/${size}`);

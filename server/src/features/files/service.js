@@ -1,16 +1,22 @@
 import { NotFoundError } from '@chalkline/domain/errors';
 import { idSchema } from '@chalkline/domain/validation';
 import { findCollection } from '../../collections.js';
-import { storeMediaObject } from '../../media/mediaObjects.js';
+import { deleteMediaObject, storeMediaObject } from '../../media/mediaObjects.js';
 import { writeAsActor } from '../auth/actor.js';
 import { listVisibleRecordsById } from '../records/service.js';
 import * as queries from './queries.js';
 
 export async function saveUpload(context, session, file) {
     const media = await storeMediaObject(context.mediaStore, session.orgId, file);
-    await writeAsActor(context, session, (transaction, actor) =>
-        queries.insertMediaObject(transaction, actor.id, media),
-    );
+    try {
+        await writeAsActor(context, session, (transaction, actor) =>
+            queries.insertMediaObject(transaction, actor.id, media),
+        );
+    } catch (error) {
+        // Without a row, no later clean-up would find the bytes.
+        await deleteMediaObject(context.mediaStore, session.orgId, media.storageKey);
+        throw error;
+    }
     return media;
 }
 
