@@ -14,9 +14,15 @@ function requireRecord({ status, record, error }) {
     return record;
 }
 
+/** Starts a request without a token. It trusts `server.certificate` and sends `server.headers`, if they are set. */
+export function sendRequest(server, method, path) {
+    const request = supertest(server.url)[method](path);
+    return request.ca(server.certificate).set(server.headers ?? {});
+}
+
 /** A signed-in user of the HTTP API, with the fields of their user record. */
 export function createApiUser(server, user, tokens) {
-    const request = (method, path) => supertest(server.url)[method](path).auth(tokens.accessToken, { type: 'bearer' });
+    const request = (method, path) => sendRequest(server, method, path).auth(tokens.accessToken, { type: 'bearer' });
     const submitItems = async (items) => (await request('post', '/outbox').send({ items }).expect(200)).body.results;
     const submitWrite = async (...itemValues) => (await submitItems([buildItem(...itemValues)]))[0];
 
@@ -49,8 +55,7 @@ export function createApiUser(server, user, tokens) {
 }
 
 export async function activateUser(server, identifier, code) {
-    const { body: tokens } = await supertest(server.url)
-        .post('/auth/activate')
+    const { body: tokens } = await sendRequest(server, 'post', '/auth/activate')
         .send({ identifier, code, password: TEST_PASSWORD })
         .expect(200);
     const { user } = await createApiUser(server, {}, tokens).getJson('/me');
