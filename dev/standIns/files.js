@@ -2,7 +2,7 @@ import { create as createAxios } from 'axios';
 
 /** The file service on a `disk` with the interface of a Map from path to bytes, whose methods may be async. */
 export function createFileStandIn({ disk, httpAdapter, readUri, createUri, createFormData }) {
-    const axios = createAxios({ adapter: httpAdapter });
+    const axios = createAxios({ adapter: httpAdapter, validateStatus: () => true });
 
     async function listPaths(directory) {
         return [...(await disk.keys())].filter((path) => path.startsWith(`${directory}/`));
@@ -49,20 +49,22 @@ export function createFileStandIn({ disk, httpAdapter, readUri, createUri, creat
                 headers,
                 signal,
                 responseType: 'text',
-                validateStatus: () => true,
                 onUploadProgress: ({ progress = 0 }) => onProgress(progress),
             });
             return { status, body: data };
         },
 
         async downloadFile({ url, path, headers, signal, onProgress }) {
-            const { data } = await axios.get(url, {
+            const { status, data } = await axios.get(url, {
                 headers,
                 signal,
                 responseType: 'arraybuffer',
                 onDownloadProgress: ({ progress = 0 }) => onProgress(progress),
             });
-            await disk.set(path, new Uint8Array(data));
+            if (status === 200) {
+                await disk.set(path, new Uint8Array(data));
+            }
+            return { status };
         },
     };
 }

@@ -1,6 +1,9 @@
 import { createResponseError, NetworkError } from './errors';
 import { REQUEST_TIMEOUT_MS } from './http';
 
+// A failed download has a status, but no body that could name its error.
+const DOWNLOAD_ERROR_CODES = { 401: 'invalid_token', 403: 'forbidden', 404: 'not_found' };
+
 function parseJsonBody(text) {
     try {
         return JSON.parse(text);
@@ -57,7 +60,12 @@ export function createTransfers({ files, clock, serverUrl }, client) {
 
         /** Saves the body of `url` at `path`. */
         downloadFile(options) {
-            return client.sendAuthorized((headers) => runTransfer(files.downloadFile, { ...options, headers }));
+            return client.sendAuthorized(async (headers) => {
+                const { status } = await runTransfer(files.downloadFile, { ...options, headers });
+                if (status >= 300) {
+                    throw createResponseError(status, { error: { code: DOWNLOAD_ERROR_CODES[status] } });
+                }
+            });
         },
     };
 }

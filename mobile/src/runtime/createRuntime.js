@@ -5,7 +5,7 @@ import { createHttp } from '../api/http';
 import { getProfile } from '../api/profile';
 import { createI18n } from '../i18n';
 import { createTokenStorage } from '../storage/tokenStorage';
-import { getProfileKey } from '../stores/profileStore';
+import { getProfileKey, listProfileUserIds } from '../stores/profileStore';
 import { createSessionStore } from '../stores/sessionStore';
 import { deleteSyncedData, openWorkspace } from './workspace';
 
@@ -34,12 +34,19 @@ export function createRuntime(services) {
             if (workspace) {
                 workspace.client.close();
                 sessionStore.setState({ status: 'signedOut', workspace: null, wasEndedByServer });
-                await tokenStorage.deleteTokens();
+                // Tokens that cannot be deleted are ignored once their profile is gone.
+                await tokenStorage.deleteTokens().catch(crashReporter.reportError);
                 await workspace.close();
                 await deleteSyncedData(services, workspace.userId);
                 await services.push.dismissAlerts();
             }
         });
+    }
+
+    async function completeInterruptedSignOuts() {
+        for (const userId of await listProfileUserIds(keyValueStorage)) {
+            await deleteSyncedData(services, userId);
+        }
     }
 
     async function restoreSession() {
@@ -50,6 +57,7 @@ export function createRuntime(services) {
         if (profile) {
             await enterWorkspace(tokens, profile);
         } else {
+            await completeInterruptedSignOuts().catch(crashReporter.reportError);
             sessionStore.setState({ status: 'signedOut' });
         }
     }
@@ -95,6 +103,12 @@ export function createRuntime(services) {
     }
 
     services.backgroundTask.register(runBackgroundSync).catch(crashReporter.reportError);
+    // A start that failed in the background, on a locked phone, is repeated when the user opens the app.
+    services.appState.subscribe((isForeground) => {
+        if (isForeground && sessionStore.getState().status === 'failed') {
+            start();
+        }
+    });
 
     return {
         services,

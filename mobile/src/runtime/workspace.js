@@ -17,6 +17,14 @@ function getDatabaseName(userId) {
     return `records-${userId}.db`;
 }
 
+async function deleteUnusedMedia({ outbox, drafts, unsentMedia }) {
+    const items = outbox.listItems();
+    // An unreadable item may refer to any file.
+    if (items.every((item) => item.state !== 'unreadable')) {
+        await unsentMedia.deleteUnreferencedFiles(JSON.stringify([items, await drafts.listStoredEntries()]));
+    }
+}
+
 async function openStorage(services, { userId, transfers }) {
     const database = await services.databases.openDatabase(getDatabaseName(userId));
     try {
@@ -27,9 +35,7 @@ async function openStorage(services, { userId, transfers }) {
         const drafts = createDrafts(services.keyValueStorage, userId);
         const unsentMedia = createUnsentMedia(services, userId);
         const mediaCache = createMediaCache(services, { userId, database, transfers, unsentMedia });
-        await unsentMedia.deleteUnreferencedFiles(
-            JSON.stringify([outbox.listItems(), await drafts.listStoredEntries()]),
-        );
+        await deleteUnusedMedia({ outbox, drafts, unsentMedia }).catch(services.crashReporter.reportError);
         return { database, serverClock, records, outbox, drafts, unsentMedia, mediaCache };
     } catch (error) {
         await database.close();
@@ -53,7 +59,7 @@ export async function openWorkspace(services, { client, profile, t }) {
         if (user) {
             await profileStore.saveProfile({ user });
         }
-        await presentNewAlerts({ push: services.push, records, t });
+        await presentNewAlerts(services, { records, t }).catch(services.crashReporter.reportError);
         if (!isPushRegistered) {
             await patchProfile(client, { pushToken: await services.push.register() });
             isPushRegistered = true;
@@ -106,7 +112,9 @@ export async function openWorkspace(services, { client, profile, t }) {
 
 /** Deletes what the server can send again. The Outbox, drafts and unsent media stay for the user's next sign-in. */
 export async function deleteSyncedData(services, userId) {
-    await services.keyValueStorage.removeItem(getProfileKey(userId));
     await services.databases.deleteDatabase(getDatabaseName(userId));
     await services.files.deleteDirectory(getCacheDirectory(userId));
+    await services.sharing.deleteSharedCopies();
+    // The profile goes last: one that remains without tokens marks an interrupted sign-out.
+    await services.keyValueStorage.removeItem(getProfileKey(userId));
 }

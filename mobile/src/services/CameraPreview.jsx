@@ -13,6 +13,7 @@ export function CameraPreview({ ref, isTorchOn, onReady, onError, style }) {
         <CameraView
             ref={cameraRef}
             facing="back"
+            responsiveOrientationWhenOrientationLocked
             enableTorch={isTorchOn}
             onCameraReady={onReady}
             onMountError={onError}

@@ -1,28 +1,39 @@
-import NativeDateTimePicker from '@react-native-community/datetimepicker';
-import { useState } from 'react';
+import NativeDateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet } from 'react-native';
 import { Button } from '../components/Button';
 import { Sheet } from '../components/Sheet';
 import { colors } from '../constants/theme';
 
-/** Open while mounted. `mode` is 'date' or 'time'. Without `timeZone`, `value` is shown in the phone's zone. */
-export function DateTimePicker({ title, mode, value, timeZone, onConfirm, onCancel }) {
+// The library's component reopens its dialog, and so resets the selection, whenever a callback prop changes.
+function AndroidDialog({ mode, value, timeZone, onConfirm, onCancel }) {
+    const handleConfirm = useEffectEvent((event, date) => onConfirm(date));
+    const handleCancel = useEffectEvent(() => onCancel());
+    const [initialValue] = useState(value);
+
+    useEffect(() => {
+        DateTimePickerAndroid.open({
+            mode,
+            value: initialValue,
+            timeZoneName: timeZone,
+            is24Hour: true,
+            onValueChange: handleConfirm,
+            onDismiss: handleCancel,
+            onError: handleCancel,
+        });
+        return () => {
+            DateTimePickerAndroid.dismiss(mode);
+        };
+    }, [mode, initialValue, timeZone]);
+
+    return null;
+}
+
+function IosSheet({ title, mode, value, timeZone, onConfirm, onCancel }) {
     const { t, i18n } = useTranslation();
     const [selectedValue, setSelectedValue] = useState(value);
-    const pickerProps = { mode, value: selectedValue, timeZoneName: timeZone };
 
-    // Android shows a dialog of its own. The iOS picker is an inline view.
-    if (Platform.OS === 'android') {
-        return (
-            <NativeDateTimePicker
-                {...pickerProps}
-                is24Hour
-                onValueChange={(event, date) => onConfirm(date)}
-                onDismiss={onCancel}
-            />
-        );
-    }
     return (
         <Sheet
             title={title}
@@ -30,7 +41,9 @@ export function DateTimePicker({ title, mode, value, timeZone, onConfirm, onCanc
             footer={<Button label={t('common.done')} onPress={() => onConfirm(selectedValue)} />}
         >
             <NativeDateTimePicker
-                {...pickerProps}
+                mode={mode}
+                value={selectedValue}
+                timeZoneName={timeZone}
                 display={mode === 'date' ? 'inline' : 'spinner'}
                 locale={i18n.language}
                 themeVariant="light"
@@ -41,6 +54,9 @@ export function DateTimePicker({ title, mode, value, timeZone, onConfirm, onCanc
         </Sheet>
     );
 }
+
+/** Open while mounted. `mode` is 'date' or 'time'. Without `timeZone`, `value` is shown in the phone's zone. */
+export const DateTimePicker = Platform.OS === 'android' ? AndroidDialog : IosSheet;
 
 const styles = StyleSheet.create({
     picker: { alignSelf: 'center' },

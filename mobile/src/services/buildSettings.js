@@ -2,7 +2,7 @@ import Constants from 'expo-constants';
 
 export function readServerUrl() {
     const { serverUrl } = Constants.expoConfig.extra;
-    if (!/^https:\/\/\S+$/.test(serverUrl)) {
+    if (!/^https:\/\/[^\s/]\S*$/.test(serverUrl)) {
         throw new Error(`CHALKLINE_SERVER_URL must be an https address, but is "${serverUrl}"`);
     }
     return serverUrl.replace(/\/+$/, '');

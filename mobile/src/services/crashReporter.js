@@ -9,6 +9,7 @@ function scrubEvent(event) {
     return {
         ...event,
         message: undefined,
+        logentry: undefined,
         request: undefined,
         user: undefined,
         extra: undefined,
@@ -25,6 +26,8 @@ export function createCrashReporter(dsn) {
         dsn,
         sendDefaultPii: false,
         enableAutoSessionTracking: false,
+        // iOS adds request URLs to native crash reports, which do not pass through beforeSend.
+        enableNetworkBreadcrumbs: false,
         beforeSend: scrubEvent,
         beforeBreadcrumb: scrubBreadcrumb,
     });

@@ -21,4 +21,11 @@ async function openDatabase(name) {
     };
 }
 
-export const databases = { openDatabase, deleteDatabase: (name) => deleteDatabaseAsync(name) };
+async function deleteDatabase(name) {
+    // The library rejects a missing database and deletes only the main file. A clean close removes the WAL files.
+    const database = await openDatabase(name);
+    await database.close();
+    await deleteDatabaseAsync(name);
+}
+
+export const databases = { openDatabase, deleteDatabase };

@@ -1,4 +1,5 @@
 import { getDocumentAsync } from 'expo-document-picker';
+import { File } from 'expo-file-system';
 
 export const documents = {
     /** Returns `{ uri, name, mimeType, sizeBytes }`, or null when the user cancels. */
@@ -7,7 +8,8 @@ export const documents = {
         if (!assets) {
             return null;
         }
-        const [{ uri, name, mimeType = 'application/octet-stream', size }] = assets;
-        return { uri, name, mimeType, sizeBytes: size };
+        // An Android document provider may report null for the type and the size.
+        const [{ uri, name, mimeType, size }] = assets;
+        return { uri, name, mimeType: mimeType ?? 'application/octet-stream', sizeBytes: size ?? new File(uri).size };
     },
 };

@@ -1,4 +1,5 @@
 import { Directory, File, Paths, UploadType } from 'expo-file-system';
+import { AppState } from 'react-native';
 
 // Every `path` is relative to the document directory, because iOS moves the app's container in an update.
 function getFile(path) {
@@ -19,6 +20,17 @@ function deleteIfPresent(entry) {
 
 function getFraction(byteCount, totalBytes) {
     return totalBytes > 0 ? byteCount / totalBytes : 0;
+}
+
+// An iOS background session continues after the screen locks, but defers tasks that start in the background.
+function getUploadSessionType() {
+    return AppState.currentState === 'background' ? 'foreground' : 'background';
+}
+
+// The library reports the status only in its message: "response has status 404", with a colon on Android.
+function findHttpStatus(error) {
+    const match = /response has status:? (\d{3})/.exec(error.message);
+    return match && Number(match[1]);
 }
 
 export const files = {
@@ -48,6 +60,7 @@ export const files = {
     uploadFile({ url, path, fields, headers, signal, onProgress }) {
         return getFile(path).upload(url, {
             uploadType: UploadType.MULTIPART,
+            sessionType: getUploadSessionType(),
             fieldName: 'file',
             parameters: fields,
             headers,
@@ -56,13 +69,26 @@ export const files = {
         });
     },
 
-    /** Rejects unless the status is 2xx. */
+    /** Resolves to `{ status }` for any HTTP status. Only a complete, successful response is saved at `path`. */
     async downloadFile({ url, path, headers, signal, onProgress }) {
-        await File.downloadFileAsync(url, prepareFile(path), {
-            idempotent: true,
-            headers,
-            signal,
-            onProgress: ({ bytesWritten, totalBytes }) => onProgress(getFraction(bytesWritten, totalBytes)),
-        });
+        // Android writes straight to the destination, and leaves a truncated file there when the connection drops.
+        const partialPath = `${path}.part`;
+        try {
+            await File.downloadFileAsync(url, prepareFile(partialPath), {
+                idempotent: true,
+                headers,
+                signal,
+                onProgress: ({ bytesWritten, totalBytes }) => onProgress(getFraction(bytesWritten, totalBytes)),
+            });
+        } catch (error) {
+            await files.deleteFile(partialPath);
+            const status = findHttpStatus(error);
+            if (!status) {
+                throw error;
+            }
+            return { status };
+        }
+        await files.moveFile(partialPath, path);
+        return { status: 200 };
     },
 };

@@ -8,12 +8,28 @@ function listUris(pickerResult) {
     return pickerResult?.assets?.map((asset) => asset.uri) ?? [];
 }
 
-function limitSize(image) {
+// A decoded photo takes about 50 MB of native memory, which the garbage collector would free too late.
+async function withRenderedImage(context, processImage) {
+    let image;
+    try {
+        image = await context.renderAsync();
+        return await processImage(image);
+    } finally {
+        image?.release();
+        context.release();
+    }
+}
+
+function saveJpeg(image) {
+    return image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
+}
+
+function saveWithinSizeLimit(image) {
     if (Math.max(image.width, image.height) <= MAX_PHOTO_EDGE_PX) {
-        return image;
+        return saveJpeg(image);
     }
     const size = image.width >= image.height ? { width: MAX_PHOTO_EDGE_PX } : { height: MAX_PHOTO_EDGE_PX };
-    return ImageManipulator.manipulate(image).resize(size).renderAsync();
+    return withRenderedImage(ImageManipulator.manipulate(image).resize(size), saveJpeg);
 }
 
 export const photos = {
@@ -34,13 +50,5 @@ export const photos = {
     },
 
     /** Returns `{ uri, width, height }`. Decoding applies the EXIF orientation, and encoding drops all metadata. */
-    async convertToJpeg(uri) {
-        const original = await ImageManipulator.manipulate(uri).renderAsync();
-        const resized = await limitSize(original);
-        try {
-            return await resized.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
-        } finally {
-            new Set([original, resized]).forEach((image) => image.release());
-        }
-    },
+    convertToJpeg: (uri) => withRenderedImage(ImageManipulator.manipulate(uri), saveWithinSizeLimit),
 };

@@ -15,16 +15,14 @@ async function createAndroidChannel() {
     }
 }
 
+async function getForegroundBehavior(notification) {
+    const { isSilent } = notification.request.content.data;
+    return { shouldShowBanner: !isSilent, shouldShowList: true, shouldPlaySound: !isSilent, shouldSetBadge: false };
+}
+
 /** The PushService. No push vendor is involved: sync brings the notifications, and this shows them locally. */
 export function createPushService() {
-    Notifications.setNotificationHandler({
-        handleNotification: async () => ({
-            shouldShowBanner: true,
-            shouldShowList: true,
-            shouldPlaySound: true,
-            shouldSetBadge: false,
-        }),
-    });
+    Notifications.setNotificationHandler({ handleNotification: getForegroundBehavior });
 
     return {
         /** Returns the push token, which is a random installation id. */
@@ -62,16 +60,26 @@ export function createPushService() {
             await Notifications.requestPermissionsAsync();
         },
 
-        /** An alert replaces an earlier one with the same `id`. */
-        async presentAlert({ id, title, body, target }) {
+        /** An alert replaces an earlier one with the same `id`. With `isSilent` it makes no sound and shows no banner. */
+        async presentAlert({ id, title, body, target, isSilent = false }) {
+            if (!(await Notifications.getPermissionsAsync()).granted) {
+                return;
+            }
             await createAndroidChannel();
             await Notifications.scheduleNotificationAsync({
                 identifier: id,
-                content: { title, body, data: { id, target } },
+                content: {
+                    title,
+                    body,
+                    data: { id, target, isSilent },
+                    sound: !isSilent,
+                    interruptionLevel: isSilent ? 'passive' : 'active',
+                },
                 trigger: Platform.OS === 'android' ? { channelId: CHANNEL_ID } : null,
             });
         },
 
+        dismissAlert: (id) => Notifications.dismissNotificationAsync(id),
         dismissAlerts: () => Notifications.dismissAllNotificationsAsync(),
     };
 }

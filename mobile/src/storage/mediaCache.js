@@ -1,6 +1,6 @@
 import { downloadMedia } from '../api/files';
 import { listEvictableMedia, listMissingOfflineMedia } from './queries/media';
-import { isLocalKey } from './unsentMedia';
+import { getLocalFileName, isLocalKey, sanitizeExtension } from './unsentMedia';
 
 const MAX_OPTIONAL_BYTES = 500 * 1024 ** 2;
 const VARIANTS_BY_SIZE = ['thumbnail', 'preview', 'original'];
@@ -14,7 +14,16 @@ export function createMediaCache({ files, clock }, { userId, database, transfers
     const pendingDownloads = new Map();
 
     function getCachePath({ storageKey, variant, extension = 'jpg' }) {
-        return `${getCacheDirectory(userId)}/${storageKey}.${variant}.${extension}`;
+        return `${getCacheDirectory(userId)}/${storageKey}.${variant}.${sanitizeExtension(extension)}`;
+    }
+
+    // An upload keeps its file name in the cache, because a draft may still hold its local key.
+    function getAdoptedPath(localKey) {
+        return `${getCacheDirectory(userId)}/${getLocalFileName(localKey)}`;
+    }
+
+    async function hasFile(path) {
+        return (await files.getSize(path)) !== null;
     }
 
     async function registerFile({ storageKey, variant }, path) {
@@ -39,11 +48,13 @@ export function createMediaCache({ files, clock }, { userId, database, transfers
     /** Returns the path of the variant, or of a larger one, if it is on this phone. */
     async function findLocalPath({ storageKey, variant }) {
         if (isLocalKey(storageKey)) {
-            return unsentMedia.getPath(storageKey);
+            const adoptedPath = getAdoptedPath(storageKey);
+            return (await hasFile(adoptedPath)) ? adoptedPath : unsentMedia.getPath(storageKey);
         }
         const rows = await database.query('SELECT variant, path FROM cached_media WHERE storage_key = ?', [storageKey]);
         const usableVariants = VARIANTS_BY_SIZE.slice(VARIANTS_BY_SIZE.indexOf(variant));
-        return usableVariants.map((name) => rows.find((row) => row.variant === name)?.path).find(Boolean) ?? null;
+        const path = usableVariants.map((name) => rows.find((row) => row.variant === name)?.path).find(Boolean);
+        return path && (await hasFile(path)) ? path : null;
     }
 
     /** Returns the path of `{ storageKey, variant, extension, onProgress }`, and downloads it if necessary. */
@@ -62,9 +73,10 @@ export function createMediaCache({ files, clock }, { userId, database, transfers
 
     /** Moves a file whose record has reached the server into the cache, which saves its download. */
     async function adoptUpload(localKey, storageKey) {
-        const media = { storageKey, variant: 'original', extension: localKey.split('.').at(-1) };
-        await files.moveFile(unsentMedia.getPath(localKey), getCachePath(media));
-        await registerFile(media, getCachePath(media));
+        if (await hasFile(unsentMedia.getPath(localKey))) {
+            await files.moveFile(unsentMedia.getPath(localKey), getAdoptedPath(localKey));
+            await registerFile({ storageKey, variant: 'original' }, getAdoptedPath(localKey));
+        }
     }
 
     async function evictFiles() {

@@ -1,6 +1,6 @@
 import pLimit from 'p-limit';
 import { createEmitter } from '../utils/emitter';
-import { buildItems, buildPendingState, includeDependents } from './outboxItems';
+import { buildCorrectedCreate, buildItems, buildPendingState, includeDependents } from './outboxItems';
 import { openOutboxStorage } from './outboxStorage';
 
 const MAX_ATTEMPTS = 10;
@@ -56,11 +56,25 @@ export async function openOutbox({ keyValueStorage, createId }, { userId, record
         });
     }
 
+    // Without this, an edit would wait forever behind the refused create that it corrects.
+    async function requeueCorrectedCreates(items) {
+        const creates = items.map((item) => buildCorrectedCreate(item, listDependencies(item))).filter(Boolean);
+        await storage.saveItems(creates.map((create) => ({ ...create, ...REQUEUED_FIELDS })));
+        return creates;
+    }
+
     function enqueueWrites(writes) {
         return runExclusively(async () => {
             const items = buildItems(writes, { createId, listItemsByDocId, time: serverClock.now() });
-            await storage.appendItems(items);
-            await publishChanges(items);
+            try {
+                await storage.appendItems(items);
+                const creates = await requeueCorrectedCreates(items);
+                await publishChanges(includeDependents(listItems(), [...creates, ...items]));
+            } catch (error) {
+                // An action is queued whole or not at all, and a failed multiSet on iOS keeps some of its keys.
+                await storage.removeItems(items);
+                throw error;
+            }
         });
     }
 

@@ -1,3 +1,5 @@
+import { hasFields, pickChangedFields } from '@chalkline/domain/changes';
+
 function listStrings(value) {
     if (typeof value === 'string') {
         return [value];
@@ -29,6 +31,9 @@ export function buildItems(writes, { createId, time, listItemsByDocId }) {
         if (dependencies.some((item) => item.docId === docId && item.op === op)) {
             return;
         }
+        // Distinct times keep the events of one action in order, and a clock that was set back reorders no edits.
+        const earlierTimes = listItemsByDocId(docId).map((item) => Date.parse(item.updatedAt));
+        const itemTime = Math.max(time, ...earlierTimes) + items.length;
         items.push({
             id: createId(),
             groupId,
@@ -39,8 +44,7 @@ export function buildItems(writes, { createId, time, listItemsByDocId }) {
             localFields,
             orderKey,
             dependsOn: dependencies.map((item) => item.id),
-            // Distinct times keep the events of one action in order in a history.
-            updatedAt: new Date(time + items.length).toISOString(),
+            updatedAt: new Date(itemTime).toISOString(),
             state: 'waiting',
             attempts: 0,
             lastError: null,
@@ -54,6 +58,23 @@ export function buildItems(writes, { createId, time, listItemsByDocId }) {
         addItem(write);
     }
     return items;
+}
+
+/**
+ * If `update` edits a record whose create was refused, returns that create with the edited values, and else null.
+ * `dependencies` are those of `update`. A value that needs an item queued after the create is left to the update.
+ */
+export function buildCorrectedCreate(update, dependencies) {
+    const create = dependencies.find(({ docId, state }) => docId === update.docId && state === 'refused');
+    if (!create) {
+        return null;
+    }
+    const laterDocIds = dependencies.filter(({ order }) => order > create.order).map(({ docId }) => docId);
+    const usableEntries = Object.entries(update.payload).filter(
+        ([field, value]) => field in create.payload && !listStrings(value).some((id) => laterDocIds.includes(id)),
+    );
+    const corrections = pickChangedFields(create.payload, Object.fromEntries(usableEntries));
+    return hasFields(corrections) ? { ...create, payload: { ...create.payload, ...corrections } } : null;
 }
 
 /** Returns `rootItems` and every item that needs one of them, directly or not. `items` is in queue order. */

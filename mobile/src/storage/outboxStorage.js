@@ -74,7 +74,7 @@ export async function openOutboxStorage(keyValueStorage, userId) {
         }
         for (const item of items) {
             itemsById.delete(item.id);
-            idsByDocId.get(item.docId).delete(item.id);
+            idsByDocId.get(item.docId)?.delete(item.id);
         }
     }
 

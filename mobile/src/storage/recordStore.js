@@ -127,6 +127,7 @@ export async function openRecordStore(database, userId) {
         getSetting,
         saveSetting: (name, value) => database.runBatch([statements.buildSettingStatement(name, value)]),
         getPullState: () => pullState,
+        clearPullCursor: () => commitWithPullState([], { ...pullState, cursor: null }),
         applySyncPage,
         saveWriteResults,
         savePendingStates,

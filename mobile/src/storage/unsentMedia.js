@@ -8,18 +8,27 @@ export function isLocalKey(storageKey) {
     return storageKey.startsWith(LOCAL_KEY_PREFIX);
 }
 
+export function getLocalFileName(localKey) {
+    return localKey.slice(LOCAL_KEY_PREFIX.length);
+}
+
+/** An extension comes from a user's file name, and becomes part of a path and of a local key. */
+export function sanitizeExtension(extension) {
+    return /^\w{1,16}$/.test(extension ?? '') ? extension : 'bin';
+}
+
 /** Files that exist only on this phone. They live in the document directory, which the system never empties. */
 export function createUnsentMedia({ files, photos, createId }, userId) {
     const directory = `users/${userId}/unsent`;
     const importedKeys = new Set();
 
     function getPath(localKey) {
-        return `${directory}/${localKey.slice(LOCAL_KEY_PREFIX.length)}`;
+        return `${directory}/${getLocalFileName(localKey)}`;
     }
 
     /** Copies the file at `uri` and returns its `{ storageKey, sizeBytes }`. */
     async function importFile(uri, extension) {
-        const storageKey = `${LOCAL_KEY_PREFIX}${createId()}.${extension}`;
+        const storageKey = `${LOCAL_KEY_PREFIX}${createId()}.${sanitizeExtension(extension)}`;
         importedKeys.add(storageKey);
         await files.importFile(uri, getPath(storageKey));
         const sizeBytes = await files.getSize(getPath(storageKey));

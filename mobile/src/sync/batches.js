@@ -1,7 +1,9 @@
 import { MAX_BATCH_ITEMS, MAX_JSON_BYTES } from '@chalkline/domain/limits';
 
 const ENVELOPE_BYTES = 1024;
-export const MAX_BATCH_BYTES = MAX_JSON_BYTES - ENVELOPE_BYTES;
+export const MAX_ITEM_BYTES = MAX_JSON_BYTES - ENVELOPE_BYTES;
+// A batch must cross a 10 kB/s connection within the request timeout. A larger item is posted alone.
+const MAX_BATCH_BYTES = 100_000;
 
 /** Returns the item as the server receives it, with each local media key replaced by its storage key. */
 function buildRequestItem(outbox, item) {

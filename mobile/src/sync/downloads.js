@@ -1,25 +1,33 @@
 import pLimit from 'p-limit';
+import { isRefusal } from '../api/errors';
 
 const CONCURRENCY = 4;
 // One unavailable file must not block the others, and an unreachable server must not be asked for them all.
 const MAX_CONSECUTIVE_FAILURES = 8;
 
-/** Evicts what the phone must not keep, and downloads the thumbnails and plans that it lacks. */
-export async function refreshOfflineMedia({ mediaCache }) {
+/**
+ * Evicts what the phone must not keep, and downloads the thumbnails and plans that it lacks.
+ * Storage keys that the server refuses are added to `refusedKeys` and not requested again.
+ */
+export async function refreshOfflineMedia({ mediaCache }, refusedKeys) {
     await mediaCache.evictFiles();
     let failureCount = 0;
     let lastError = null;
 
     async function downloadFile(media) {
-        if (failureCount >= MAX_CONSECUTIVE_FAILURES) {
+        if (failureCount >= MAX_CONSECUTIVE_FAILURES || refusedKeys.has(media.storageKey)) {
             return;
         }
         try {
             await mediaCache.downloadFile(media);
             failureCount = 0;
         } catch (error) {
-            failureCount += 1;
-            lastError = error;
+            if (isRefusal(error)) {
+                refusedKeys.add(media.storageKey);
+            } else {
+                failureCount += 1;
+                lastError = error;
+            }
         }
     }
 

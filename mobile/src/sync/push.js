@@ -1,6 +1,6 @@
 import { createResponseError, isRefusal } from '../api/errors';
 import { postOutboxItems } from '../api/sync';
-import { MAX_BATCH_BYTES, selectBatch } from './batches';
+import { MAX_ITEM_BYTES, selectBatch } from './batches';
 
 async function acknowledgeItems({ records, outbox, mediaCache }, answers) {
     if (answers.length === 0) {
@@ -15,32 +15,42 @@ async function acknowledgeItems({ records, outbox, mediaCache }, answers) {
     }
 }
 
-/** Returns the error if the item should be tried again later. */
-async function handleItemError({ outbox, onRefusal }, item, error, countsAttempt) {
-    const dependencies = outbox.listDependencies(item);
-    if (dependencies.some(({ op }) => op === 'create')) {
-        // It failed only because that create did, and is shown and retried with it.
-        return null;
+// The server deletes uploads that stay unattached for long. If it rejects their replacements too, the refusal stands.
+function listExpiredUploads(outbox, item, error) {
+    if (item.lastError?.details?.unknownStorageKeys) {
+        return [];
     }
-    // The server deletes uploads that stay unattached for long.
-    const expiredUploads = dependencies.filter(({ storageKey }) =>
-        error.details?.unknownStorageKeys?.includes(storageKey),
-    );
-    if (isRefusal(error) && expiredUploads.length === 0) {
+    return outbox
+        .listDependencies(item)
+        .filter(({ storageKey }) => error.details?.unknownStorageKeys?.includes(storageKey));
+}
+
+/** Returns true if the item must be tried again. */
+async function handleItemError({ outbox, onRefusal }, item, error, countsAttempt) {
+    if (outbox.listDependencies(item).some(({ op }) => op === 'create')) {
+        // It failed only because that create did, and is shown and retried with it.
+        return false;
+    }
+    const expiredUploads = listExpiredUploads(outbox, item, error);
+    if (expiredUploads.length > 0) {
+        await outbox.requeueItems(expiredUploads);
+        await outbox.recordFailedAttempt([item], error);
+        return true;
+    }
+    if (isRefusal(error)) {
         await outbox.markRefused(item, error);
         onRefusal({ item, error });
-        return null;
+        return false;
     }
-    await outbox.requeueItems(expiredUploads);
     if (countsAttempt()) {
         await outbox.recordFailedAttempt([item], error);
     }
-    return error;
+    return true;
 }
 
 async function postBatch({ client, outbox }, batch, countsAttempt) {
-    if (batch[0].sizeBytes > MAX_BATCH_BYTES) {
-        return [{ status: 413, error: { code: 'too_large', details: { maxBytes: MAX_BATCH_BYTES } } }];
+    if (batch[0].sizeBytes > MAX_ITEM_BYTES) {
+        return [{ status: 413, error: { code: 'too_large', details: { maxBytes: MAX_ITEM_BYTES } } }];
     }
     try {
         return await postOutboxItems(
@@ -62,6 +72,7 @@ async function postBatch({ client, outbox }, batch, countsAttempt) {
 /** Posts every item that is ready. Throws if any of them must be tried again. */
 export async function pushItems(context, countsAttempt) {
     const deferredIds = new Set();
+    const retriedDocIds = new Set();
     let retryError = null;
     let batch = selectBatch(context.outbox, deferredIds);
     while (batch.length > 0) {
@@ -71,10 +82,14 @@ export async function pushItems(context, countsAttempt) {
             context,
             answers.filter(({ status }) => status === 200),
         );
-        for (const answer of answers.filter(({ status }) => status !== 200)) {
-            deferredIds.add(answer.item.id);
+        for (const { item, ...answer } of answers.filter(({ status }) => status !== 200)) {
+            deferredIds.add(item.id);
             const error = createResponseError(answer.status, answer);
-            retryError = (await handleItemError(context, answer.item, error, countsAttempt)) ?? retryError;
+            // A refusal is not final while an earlier write to the same record has yet to be applied.
+            if (!retriedDocIds.has(item.docId) && (await handleItemError(context, item, error, countsAttempt))) {
+                retriedDocIds.add(item.docId);
+                retryError = error;
+            }
         }
         batch = selectBatch(context.outbox, deferredIds);
     }

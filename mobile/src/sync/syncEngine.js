@@ -10,6 +10,8 @@ import { listUnsentChanges } from './unsentChanges';
 import { uploadFiles } from './uploads';
 
 const SESSION_ENDED_CLOSE_CODE = 4401;
+// A firewall can block the socket, and a dead one can stay open without an event.
+const POLL_INTERVAL_MS = 300_000;
 
 /**
  * Schedules three independent loops, so that a small write never waits behind a file:
@@ -28,7 +30,9 @@ export function createSyncEngine(services, context) {
         onFrame: (frame) => frame.type === 'sync:changed' && recordLoop.run(),
         onClose: (code) => code === SESSION_ENDED_CLOSE_CODE && recordLoop.run(),
     });
+    const refusedStorageKeys = new Set();
     let forcedRunCount = 0;
+    let pollTimer;
     const subscriptions = [
         outbox.subscribe(publishUnsentChanges),
         records.subscribe((changed) => touchesCollections(changed, MEDIA_COLLECTIONS) && downloadLoop.run()),
@@ -59,11 +63,19 @@ export function createSyncEngine(services, context) {
         }
     }
 
+    function schedulePoll() {
+        if (syncStore.getState().isForeground) {
+            pollTimer = services.clock.setTimeout(recordLoop.run, POLL_INTERVAL_MS);
+        }
+    }
+
     async function exchangeRecords({ isDue }) {
+        services.clock.clearTimeout(pollTimer);
         if (!shouldTryNetwork()) {
             return;
         }
         const exhaustedItems = outbox.listItems().filter((item) => item.state === 'exhausted');
+        const wasFailing = syncStore.getState().lastError !== null;
         syncStore.setState({ isSyncing: true });
         try {
             // A write that keeps failing must not stop the phone from receiving.
@@ -72,10 +84,15 @@ export function createSyncEngine(services, context) {
             await onPulled();
             syncStore.setState({ lastSyncAt: records.getPullState().completedAt, lastError: null });
             await requeueExhaustedItems(exhaustedItems);
-            if (pushError) {
+            // Files need not wait out their backoff once the server is back, and a failed write may need a new upload.
+            if (wasFailing || pushError) {
                 uploadLoop.run();
+                downloadLoop.run();
+            }
+            if (pushError) {
                 throw pushError;
             }
+            schedulePoll();
         } catch (error) {
             syncStore.setState({ lastError: error });
             throw error;
@@ -92,7 +109,7 @@ export function createSyncEngine(services, context) {
 
     async function fetchFiles() {
         if (shouldTryNetwork()) {
-            await refreshOfflineMedia(context);
+            await refreshOfflineMedia(context, refusedStorageKeys);
         }
     }
 
@@ -116,6 +133,12 @@ export function createSyncEngine(services, context) {
         runAllLoops();
     }
 
+    function handleNetworkChange(isOnline) {
+        // A socket does not survive a switch between Wi-Fi and mobile data.
+        socket.disconnect();
+        handleDeviceState({ isOnline });
+    }
+
     async function waitUntilIdle() {
         while (loops.some((loop) => loop.getActiveRun())) {
             await Promise.all(loops.map((loop) => loop.getActiveRun()));
@@ -134,7 +157,7 @@ export function createSyncEngine(services, context) {
 
     function start() {
         subscriptions.push(
-            services.network.subscribe((isOnline) => handleDeviceState({ isOnline })),
+            services.network.subscribe(handleNetworkChange),
             services.appState.subscribe((isForeground) => handleDeviceState({ isForeground })),
         );
     }
@@ -144,6 +167,7 @@ export function createSyncEngine(services, context) {
         socket.disconnect();
         client.close();
         await Promise.all(loops.map((loop) => loop.stop()));
+        services.clock.clearTimeout(pollTimer);
     }
 
     publishUnsentChanges();

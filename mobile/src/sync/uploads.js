@@ -2,8 +2,13 @@ import { ApiError } from '@chalkline/domain/errors';
 import { isRefusal } from '../api/errors';
 import { uploadMedia } from '../api/files';
 
-function findNextUpload(outbox) {
-    return outbox.listItems().find((item) => item.op === 'upload' && item.state === 'waiting');
+// A file that keeps failing must not block other actions, and an unreachable server must not be offered every file.
+const MAX_FAILURES_PER_RUN = 3;
+
+function findNextUpload(outbox, skippedGroupIds) {
+    return outbox
+        .listItems()
+        .find(({ op, state, groupId }) => op === 'upload' && state === 'waiting' && !skippedGroupIds.has(groupId));
 }
 
 async function sendUpload({ files, transfers, unsentMedia, syncStore }, item) {
@@ -20,20 +25,37 @@ async function sendUpload({ files, transfers, unsentMedia, syncStore }, item) {
     }
 }
 
+/** Saves the storage key or the refusal. Throws if the upload must be tried again. */
+async function attemptUpload(context, item, countsAttempt) {
+    const { outbox, onRefusal } = context;
+    try {
+        await outbox.markUploaded(item, await sendUpload(context, item));
+    } catch (error) {
+        if (!isRefusal(error)) {
+            await outbox.recordFailedAttempt(countsAttempt() ? [item] : [], error);
+            throw error;
+        }
+        await outbox.markRefused(item, error);
+        onRefusal({ item, error });
+    }
+}
+
 /** Uploads the waiting files in order. Each storage key is saved at once, so a retry starts at the file that failed. */
 export async function uploadFiles(context, { countsAttempt, onUploaded }) {
-    const { outbox, onRefusal } = context;
-    for (let item = findNextUpload(outbox); item; item = findNextUpload(outbox)) {
+    const failedGroupIds = new Set();
+    let retryError = null;
+    let item = findNextUpload(context.outbox, failedGroupIds);
+    while (item && failedGroupIds.size < MAX_FAILURES_PER_RUN) {
         try {
-            await outbox.markUploaded(item, await sendUpload(context, item));
+            await attemptUpload(context, item, countsAttempt);
+            onUploaded();
         } catch (error) {
-            if (!isRefusal(error)) {
-                await outbox.recordFailedAttempt(countsAttempt() ? [item] : [], error);
-                throw error;
-            }
-            await outbox.markRefused(item, error);
-            onRefusal({ item, error });
+            failedGroupIds.add(item.groupId);
+            retryError = error;
         }
-        onUploaded();
+        item = findNextUpload(context.outbox, failedGroupIds);
+    }
+    if (retryError) {
+        throw retryError;
     }
 }
