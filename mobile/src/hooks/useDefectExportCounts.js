@@ -1,11 +1,9 @@
-import { getLocalDate } from '@chalkline/domain/dates';
 import { countExportedDefects } from '../storage/queries/defectExport';
-import { useNow } from './useNow';
+import { useFormatters } from './useFormatters';
 import { useRecordQuery } from './useRecords';
-import { useOrganization } from './useWorkspace';
 
 export function useDefectExportCounts(projectId, filter) {
-    const today = getLocalDate(useNow(), useOrganization().timeZone);
+    const today = useFormatters().getToday();
     return useRecordQuery({
         name: 'defectExportCounts',
         collections: ['defects', 'defectEvents', 'fileItems'],

@@ -7,7 +7,7 @@ export function buildCsv(rows, { formatNumber }) {
         bom: true,
         delimiter: hasDecimalComma ? ';' : ',',
         record_delimiter: 'windows',
-        quoted_match: /[\r\n\t,;]/,
+        quoted_match: /[\r\n\t;]/,
         escape_formulas: true,
         // A negative number is not a formula.
         cast: { number: (number) => ({ value: formatNumber(number), escape_formulas: false }) },

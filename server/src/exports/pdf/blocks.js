@@ -1,5 +1,5 @@
 import { drawRule, ensureSpace, getColumns, getContentWidth, splitIntoRows } from './document.js';
-import { drawParagraph, drawText, drawTextLine, measureTextHeight } from './text.js';
+import { drawParagraph, drawText, drawTextLine, measureTextHeight, measureTextWidth } from './text.js';
 import { colors, margins, spacing, textStyles } from './theme.js';
 
 const HEADING_HEIGHT = 48;
@@ -27,10 +27,18 @@ function measureFact(pdf, { label, value }, width) {
     return labelHeight + measureTextHeight(pdf, value, textStyles.body, width) + spacing.sm;
 }
 
+// A word wider than its column would be broken without a hyphen.
+function fitsColumn(pdf, text, columnWidth) {
+    return (
+        text.length <= MAX_COLUMN_TEXT_LENGTH &&
+        text.split(/[\s-]/).every((word) => measureTextWidth(pdf, word, textStyles.body) <= columnWidth)
+    );
+}
+
 function layOutFacts(pdf, facts, columnCount) {
     const columns = getColumns(pdf, columnCount, spacing.md);
     const filledFacts = facts.filter(({ value }) => value);
-    const shortFacts = filledFacts.filter(({ value }) => value.length <= MAX_COLUMN_TEXT_LENGTH);
+    const shortFacts = filledFacts.filter(({ value }) => fitsColumn(pdf, value, columns[0].width));
     const rows = splitIntoRows(shortFacts, columnCount).map((rowFacts) => ({
         facts: rowFacts,
         height: Math.max(...rowFacts.map((fact) => measureFact(pdf, fact, columns[0].width))),

@@ -4,8 +4,8 @@ import { PDFDocument } from 'pdfkit';
 import { applyTextStyle, drawTextLine } from './text.js';
 import { colors, fonts, margins, spacing, textStyles } from './theme.js';
 
-const HEADER_Y = 28;
-const FOOTER_HEIGHT = 36;
+const HEADER_Y = 26;
+const FOOTER_HEIGHT = 34;
 const CORNER_TEXT_WIDTH = 130;
 
 export function getContentWidth({ document }) {

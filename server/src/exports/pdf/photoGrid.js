@@ -1,12 +1,12 @@
 import { buildAnnotationShapes } from '@chalkline/domain/annotationShapes';
 import { ensureSpace, getColumns, splitIntoRows } from './document.js';
-import { applyTextStyle, drawTextLine } from './text.js';
+import { applyTextStyle, drawTextLine, toPrintableText } from './text.js';
 import { colors, fonts, RADIUS, spacing, textStyles } from './theme.js';
 
 const COLUMN_COUNT = 3;
 const MAX_IMAGE_HEIGHT = 190;
-const CAPTION_HEIGHT = 20;
-const TEXT_OUTLINE_RATIO = 0.14;
+const CAPTION_HEIGHT = 18;
+const TEXT_OUTLINE_RATIO = 0.16;
 
 /** Returns the largest `{ width, height }` with `aspectRatio` inside `maxWidth` × `maxHeight`. */
 export function fitSize(aspectRatio, maxWidth, maxHeight) {
@@ -44,7 +44,7 @@ function drawPhoto(pdf, bytes, annotations, { x, y, width, height }) {
     document.save().translate(x, y).lineCap('round').lineJoin('round');
     for (const shape of buildAnnotationShapes(annotations, { width, height })) {
         if (shape.type === 'text') {
-            drawMarkupText(pdf, shape);
+            drawMarkupText(pdf, { ...shape, text: toPrintableText(shape.text) });
         } else {
             document.path(shape.path).lineWidth(shape.strokeWidth).stroke(shape.color);
         }

@@ -1,9 +1,13 @@
 import { margins } from './theme.js';
 
-// The font has no glyph for tabs and other control characters.
-function toPrintableText(text) {
+const SYMBOL_REPLACEMENTS = { '≤': '<=', '≥': '>=', '≠': '!=', '≈': '~', '→': '->', '←': '<-', '↔': '<->', '⌀': 'Ø' };
+const SYMBOL_PATTERN = new RegExp(`[${Object.keys(SYMBOL_REPLACEMENTS).join('')}]`, 'g');
+
+// The font has no glyph for these symbols, nor for tabs and other control characters.
+export function toPrintableText(text) {
     return text
         .normalize('NFC')
+        .replace(SYMBOL_PATTERN, (symbol) => SYMBOL_REPLACEMENTS[symbol])
         .replace(/\r\n?/g, '\n')
         .replace(/(?!\n)\p{Cc}/gu, ' ');
 }

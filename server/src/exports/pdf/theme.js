@@ -42,6 +42,6 @@ export const textStyles = {
     caption: { font: fonts.regular, size: 7.5, color: colors.secondaryText },
 };
 
-export const margins = { top: 60, bottom: 56, left: 42, right: 42 };
+export const margins = { top: 52, bottom: 48, left: 42, right: 42 };
 export const spacing = { xs: 4, sm: 8, md: 12, lg: 20 };
 export const RADIUS = 6;

@@ -8,10 +8,8 @@ export function listProjectDefects(transaction, actor, projectId) {
     return selectVisibleRows(transaction, actor, VISIBLE_DEFECTS_SQL, clausesSql, [projectId]);
 }
 
-/** Lists the events that hold repair photos or closed a defect, oldest first. */
-export function listRepairEvents(transaction, actor, defectIds) {
-    const clausesSql = `
-        WHERE "defectId" = ANY($6) AND ("photoIds" <> '{}' OR changes -> 'status' ->> 'to' = 'closed') ORDER BY at`;
+export function listStatusAndCommentEvents(transaction, actor, defectIds) {
+    const clausesSql = `WHERE "defectId" = ANY($6) AND type IN ('status', 'comment')`;
     return selectVisibleRows(transaction, actor, VISIBLE_DEFECT_EVENTS_SQL, clausesSql, [defectIds]);
 }
 

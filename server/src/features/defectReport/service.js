@@ -1,5 +1,6 @@
 import { getLocalDate } from '@chalkline/domain/dates';
 import { matchesDefectFilter } from '@chalkline/domain/defectFilters';
+import { buildDefectHistory, listRepairPhotoIds } from '@chalkline/domain/defectHistory';
 import { isDefectOverdue } from '@chalkline/domain/defects';
 import { VISIBLE_FILE_ITEMS_SQL } from '../fileItems/queries.js';
 import { getOrganization } from '../organizations/queries.js';
@@ -20,7 +21,12 @@ function groupEventsByDefect(defects, events) {
 }
 
 function buildReportDefect(defect, events, { photosById, plans, getUserName, timeZone, today }) {
-    const closingEvent = defect.status === 'closed' && events.findLast(({ type }) => type === 'status');
+    const history = buildDefectHistory(events);
+    const closingEvent = defect.status === 'closed' && history.find(({ changes }) => changes.status?.to === 'closed');
+    const repairPhotos = listRepairPhotoIds(defect, history).map((id) => {
+        const { at } = history.find(({ photoIds }) => photoIds.includes(id));
+        return { ...photosById.get(id), addedOn: getLocalDate(at, timeZone) };
+    });
     return {
         ...defect,
         isOverdue: isDefectOverdue(defect, today),
@@ -30,9 +36,7 @@ function buildReportDefect(defect, events, { photosById, plans, getUserName, tim
         closedOn: closingEvent ? getLocalDate(closingEvent.at, timeZone) : null,
         plan: plans.find(({ id }) => id === defect.pin?.planId) ?? null,
         photos: defect.photoIds.map((id) => photosById.get(id)),
-        repairPhotos: events.flatMap(({ photoIds, at }) =>
-            photoIds.map((id) => ({ ...photosById.get(id), addedOn: getLocalDate(at, timeZone) })),
-        ),
+        repairPhotos,
     };
 }
 
@@ -46,7 +50,7 @@ export async function getDefectReport(transaction, actor, { projectId, filter })
     const projectDefects = await queries.listProjectDefects(transaction, actor, project.id);
     const defects = projectDefects.filter((defect) => matchesDefectFilter(defect, filter, today));
     const defectIds = defects.map(({ id }) => id);
-    const events = await queries.listRepairEvents(transaction, actor, defectIds);
+    const events = await queries.listStatusAndCommentEvents(transaction, actor, defectIds);
     const plans = await queries.listProjectPlans(transaction, actor, project.id);
     const photoIds = [...defects, ...events].flatMap((record) => record.photoIds);
     const photosById = await getRowsById(transaction, actor, VISIBLE_FILE_ITEMS_SQL, photoIds);

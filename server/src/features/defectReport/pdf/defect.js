@@ -1,5 +1,5 @@
 import { drawFactGrid, measureFactGrid } from '../../../exports/pdf/blocks.js';
-import { ensureSpace, getContentWidth } from '../../../exports/pdf/document.js';
+import { drawRule, ensureSpace, getContentWidth } from '../../../exports/pdf/document.js';
 import { buildPhotoFigure, drawPhotoGrid, measurePhotoGrid } from '../../../exports/pdf/photoGrid.js';
 import {
     drawParagraph,
@@ -18,6 +18,8 @@ const TITLE_INDENT = BADGE.width + 2 * spacing.sm;
 // A defect up to this height stays on one page. A taller one starts wherever MIN_START_HEIGHT is left.
 const MAX_UNBROKEN_HEIGHT = 480;
 const MIN_START_HEIGHT = 200;
+const SEPARATOR_HEIGHT = 12;
+const SEPARATOR_RULE_OFFSET = 3;
 const NUMBER_STYLE = { ...textStyles.subheading, color: colors.onDark };
 const REPAIR_CAPTION_STYLE = { ...textStyles.caption, font: fonts.semibold, color: tones.green.text };
 
@@ -36,7 +38,7 @@ function listFacts(defect, { t, formatDate }) {
         { label: t('fields.trade'), value: defect.trade },
         { label: t('fields.responsible'), value: defect.responsibleNames.join(', ') },
         { label: t('fields.dueDate'), value: defect.dueDate && formatDate(defect.dueDate) },
-    ];
+    ].map((fact) => ({ ...fact, value: fact.value || '–' }));
 }
 
 function listFigures(pdf, defect, planImages) {
@@ -59,7 +61,7 @@ function listFigures(pdf, defect, planImages) {
 function layOutHeader(pdf, defect) {
     const titleWidth = getContentWidth(pdf) - TITLE_INDENT;
     const chipOffset = measureTextHeight(pdf, defect.title, textStyles.subheading, titleWidth) + spacing.xs;
-    return { titleWidth, chipOffset, height: chipOffset + CHIP_HEIGHT + spacing.sm };
+    return { titleWidth, chipOffset, height: chipOffset + CHIP_HEIGHT + spacing.xs };
 }
 
 function drawHeader(pdf, defect, { titleWidth, chipOffset, height }) {
@@ -81,24 +83,34 @@ function drawHeader(pdf, defect, { titleWidth, chipOffset, height }) {
     document.y = top + height;
 }
 
-export async function drawDefect(pdf, defect, planImages) {
+async function drawDefect(pdf, defect, { planImages, isFirst }) {
+    const { document } = pdf;
     const header = layOutHeader(pdf, defect);
     const facts = listFacts(defect, pdf.localizer);
     const figures = listFigures(pdf, defect, planImages);
     const height =
+        SEPARATOR_HEIGHT +
         header.height +
         measureFactGrid(pdf, facts, FACT_COLUMN_COUNT) +
-        measureParagraph(pdf, defect.description, textStyles.body) +
-        spacing.sm +
+        (defect.description ? measureParagraph(pdf, defect.description, textStyles.body) + spacing.xs : 0) +
         measurePhotoGrid(pdf, figures);
     ensureSpace(pdf, height <= MAX_UNBROKEN_HEIGHT ? height : MIN_START_HEIGHT);
 
+    if (!isFirst && document.y > margins.top) {
+        drawRule(pdf, document.y + SEPARATOR_RULE_OFFSET);
+        document.y += SEPARATOR_HEIGHT;
+    }
     drawHeader(pdf, defect, header);
     drawFactGrid(pdf, facts, FACT_COLUMN_COUNT);
     if (defect.description) {
         drawParagraph(pdf, defect.description, textStyles.body);
-        pdf.document.y += spacing.sm;
+        document.y += spacing.xs;
     }
     await drawPhotoGrid(pdf, figures);
-    pdf.document.y += spacing.md;
+}
+
+export async function drawDefects(pdf, defects, planImages) {
+    for (const [index, defect] of defects.entries()) {
+        await drawDefect(pdf, defect, { planImages, isFirst: index === 0 });
+    }
 }

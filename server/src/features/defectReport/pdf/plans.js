@@ -7,7 +7,7 @@ import { colors, margins, spacing, textStyles } from '../../../exports/pdf/theme
 import { CHIP_HEIGHT, drawChips, STATUS_TONES } from './chips.js';
 
 // About 250 dpi across a landscape page.
-const PLAN_EDGE_PX = 2600;
+export const PLAN_EDGE_PX = 2600;
 const PIN_RADIUS = 8.5;
 const PIN_TEXT_OFFSET = 6;
 const PIN_STYLE = { ...textStyles.label, color: colors.onDark };

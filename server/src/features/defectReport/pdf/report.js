@@ -2,7 +2,7 @@ import { drawSectionHeading, drawSignatureLines, SIGNATURE_LINES_HEIGHT } from '
 import { addPage } from '../../../exports/pdf/document.js';
 import { drawParagraph } from '../../../exports/pdf/text.js';
 import { spacing, textStyles } from '../../../exports/pdf/theme.js';
-import { drawDefect } from './defect.js';
+import { drawDefects } from './defect.js';
 import { drawPlanPages } from './plans.js';
 import { drawSummary } from './summary.js';
 
@@ -26,9 +26,7 @@ export async function drawReport(pdf, report) {
         const planImages = await drawPlanPages(pdf, report);
         addPage(pdf);
         drawSectionHeading(pdf, pdf.localizer.t('details'));
-        for (const defect of report.defects) {
-            await drawDefect(pdf, defect, planImages);
-        }
+        await drawDefects(pdf, report.defects, planImages);
     }
     drawSignatures(pdf, report);
 }
