@@ -65,5 +65,9 @@ export function listRepairPhotoIds(defect, history) {
         (entry) => getTargetStatus(entry) === 'open' && entry.syncState !== 'failed',
     );
     const entries = reopeningIndex === -1 ? history : history.slice(0, reopeningIndex);
-    return entries.flatMap((entry) => entry.photoIds);
+    // A photo from any other user, such as a lead's close-up, shows the defect and not its repair.
+    const reporterId = entries.find((entry) => getTargetStatus(entry) === 'ready_for_check')?.userId;
+    return entries
+        .filter(({ userId }) => userId === reporterId || defect.responsibleIds.includes(userId))
+        .flatMap((entry) => entry.photoIds);
 }

@@ -1,5 +1,7 @@
 import { buildChangeEvents, buildDefectHistory, listRepairPhotoIds } from '../src/defectHistory.js';
 
+const REPAIRED_DEFECT = { status: 'ready_for_check', responsibleIds: ['marek'] };
+
 function buildEvent(id, time, values) {
     return {
         id,
@@ -63,11 +65,29 @@ test('lists only the repair photos since the last reopening', () => {
         buildEvent('secondNote', '10:00:00', { photoIds: ['secondRepair'] }),
     ]);
 
-    expect(listRepairPhotoIds({ status: 'ready_for_check' }, history)).toEqual(['secondRepair']);
+    expect(listRepairPhotoIds(REPAIRED_DEFECT, history)).toEqual(['secondRepair']);
+});
+
+test('omits the photos of a user who is not responsible from the repair photos', () => {
+    const history = buildDefectHistory([
+        buildEvent('hint', '07:00:00', { userId: 'lena', photoIds: ['closeUp'] }),
+        buildStep('ready_for_check', '08:00:00'),
+    ]);
+
+    expect(listRepairPhotoIds(REPAIRED_DEFECT, history)).toEqual([]);
+});
+
+test('lists the photos of a lead who reported the repair', () => {
+    const history = buildDefectHistory([
+        buildEvent('note', '08:00:00', { userId: 'lena', photoIds: ['repair'] }),
+        buildStep('ready_for_check', '08:00:00', { userId: 'lena' }),
+    ]);
+
+    expect(listRepairPhotoIds(REPAIRED_DEFECT, history)).toEqual(['repair']);
 });
 
 test('lists no repair photos while the work is in progress', () => {
     const history = [buildEvent('note', '08:00:00', { photoIds: ['progress'] })];
 
-    expect(listRepairPhotoIds({ status: 'in_progress' }, history)).toEqual([]);
+    expect(listRepairPhotoIds({ ...REPAIRED_DEFECT, status: 'in_progress' }, history)).toEqual([]);
 });
