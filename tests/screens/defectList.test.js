@@ -133,11 +133,20 @@ test('closes the selected defects that are ready, and names the skipped one', as
     await selectBothDefects();
 
     await pressControl('Close');
-    await pressControl('Close defects');
+    await pressControl('Close defect');
 
     await expectText('1 defect closed');
     await expectText('#1 · Not ready for check yet');
     expect(await listServerDefects(site)).toMatchObject([{ status: 'open' }, { status: 'closed' }]);
+});
+
+test('disables Close while no selected defect is ready for check', async () => {
+    await openDefectList();
+
+    await pressControl('Select defects');
+    await pressControl(OPEN_TITLE, 'checkbox');
+
+    expect(screen.getByRole('button', { name: 'Close' })).toBeDisabled();
 });
 
 test('lists "My defects" across projects from Home', async () => {

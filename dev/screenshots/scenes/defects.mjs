@@ -36,7 +36,7 @@ defineScene('several defects at once', async (app) => {
     await app.findText(app.t('defects.bulk.reassign.title')).waitFor({ state: 'hidden' });
     await app.pressControl(app.t('defects.bulk.close.action'));
     await app.capture('defects-close');
-    await app.pressControl(app.t('defects.bulk.close.confirm', { count: 3 }));
+    await app.pressControl(app.t('defects.bulk.close.confirm', { count: 1 }));
     await app.expectText(app.t('defects.bulk.skipped', { count: 2 }));
     await app.capture('defects-skipped');
 });
@@ -73,4 +73,17 @@ defineScene('no assigned defects', async (app) => {
     await app.signIn(LOGINS.newWorker);
     await app.pressControl(`${app.t('defects.mine.title')}: 0`);
     await app.capture('defects-mine-empty');
+});
+
+defineScene('no defects to check', async (app) => {
+    await app.signIn(LOGINS.emptyAdmin);
+    await app.pressControl(`${app.t('defects.toCheck.title')}: 0`);
+    await app.capture('defects-to-check-empty');
+});
+
+defineScene('a project without defects', async (app) => {
+    await app.signIn(LOGINS.admin);
+    await app.openProject('Tram depot extension', 'defects');
+    await app.expectText(app.t('defects.empty.title'));
+    await app.capture('defects-empty');
 });

@@ -18,12 +18,12 @@ import { useBulkRules } from './useBulkRules';
 /** The bar that applies one of `actions` to the selected `defects`. */
 export function BulkActions({ actions, defects, onDone }) {
     const { t } = useTranslation();
-    const { getProject, getSkipReason } = useBulkRules();
+    const { getProject, canApply, getSkipReason } = useBulkRules();
     const updateDefects = useBulkDefectUpdate();
     const [openAction, setOpenAction] = useState(null);
     const [result, setResult] = useState(null);
     const closeSheet = () => setOpenAction(null);
-    const count = defects.length;
+    const countApplicableDefects = (action) => defects.filter((defect) => canApply(action, defect)).length;
 
     const applyAction = useAction(async (action, changes) => {
         const outcomes = defects.map((defect) => ({ defect, skipReason: getSkipReason(action, defect, changes) }));
@@ -45,7 +45,7 @@ export function BulkActions({ actions, defects, onDone }) {
             <BottomBar>
                 <View style={styles.bar}>
                     <SectionHeader
-                        title={t('defects.bulk.selectedCount', { count })}
+                        title={t('defects.bulk.selectedCount', { count: defects.length })}
                         actionLabel={t('common.cancel')}
                         onAction={onDone}
                     />
@@ -56,7 +56,7 @@ export function BulkActions({ actions, defects, onDone }) {
                                 compact
                                 variant={action === 'close' ? 'primary' : 'secondary'}
                                 label={t(`defects.bulk.${action}.action`)}
-                                disabled={count === 0}
+                                disabled={countApplicableDefects(action) === 0}
                                 onPress={() => setOpenAction(action)}
                             />
                         ))}
@@ -79,9 +79,9 @@ export function BulkActions({ actions, defects, onDone }) {
             )}
             {openAction === 'close' && (
                 <ConfirmSheet
-                    title={t('defects.bulk.close.title', { count })}
+                    title={t('defects.bulk.close.title', { count: countApplicableDefects('close') })}
                     message={t('defects.bulk.close.message')}
-                    confirmLabel={t('defects.bulk.close.confirm', { count })}
+                    confirmLabel={t('defects.bulk.close.confirm', { count: countApplicableDefects('close') })}
                     isBusy={applyAction.isPending}
                     onConfirm={() => applyAction.run('close', { status: 'closed' })}
                     onClose={closeSheet}

@@ -51,18 +51,31 @@ function CommentForm({ defect, purpose, draft }) {
         }),
     );
 
+    // The main input comes first: the photos of a repair report, and otherwise the text.
+    const isRepairReport = status === 'ready_for_check';
+    const photoField = (
+        <PhotoField
+            control={form.control}
+            name="photos"
+            label={t(`defects.comment.${purpose}.photos`)}
+            cameraTitle={title}
+        />
+    );
+
     return (
         <Screen>
             <Header leading="close" title={title} subtitle={defect.title} />
             <FormContent>
                 {status && <Banner tone="blue" icon="info" message={t(`defects.comment.${status}.hint`)} />}
-                <PhotoField
+                {isRepairReport && photoField}
+                <TextField
                     control={form.control}
-                    name="photos"
-                    label={t(`defects.comment.${purpose}.photos`)}
-                    cameraTitle={title}
+                    name="text"
+                    label={t(`defects.comment.${purpose}.text`)}
+                    placeholder={t(`defects.comment.${purpose}.placeholder`)}
+                    multiline
                 />
-                <TextField control={form.control} name="text" label={t(`defects.comment.${purpose}.text`)} multiline />
+                {!isRepairReport && photoField}
             </FormContent>
             <BottomBar>
                 <Button

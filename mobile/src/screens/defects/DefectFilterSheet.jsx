@@ -1,7 +1,7 @@
 import { countFilterCriteria, EMPTY_DEFECT_FILTER } from '@chalkline/domain/defectFilters';
 import { DEFECT_PRIORITIES, DEFECT_STATUSES } from '@chalkline/domain/defects';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button';
+import { SectionHeader } from '../../components/SectionHeader';
 import { Sheet } from '../../components/Sheet';
 import { useUsers } from '../../hooks/useUsers';
 import { PRIORITY_STYLES, STATUS_STYLES } from './defectStyles';
@@ -14,6 +14,8 @@ export function DefectFilterSheet({ options, filter, onChange, onClose }) {
     // A selected value stays listed when its last defect changes, so that it can be deselected.
     const trades = [...new Set([...options.trades, ...filter.trades])];
     const responsibleIds = new Set([...options.responsibleIds, ...filter.responsibleIds]);
+    const criteriaCount = countFilterCriteria(filter);
+    const resetCriteria = () => onChange({ ...EMPTY_DEFECT_FILTER, searchText: filter.searchText });
     const bindField = (field) => ({
         values: filter[field],
         onChange: (values) => onChange({ ...filter, [field]: values }),
@@ -21,6 +23,15 @@ export function DefectFilterSheet({ options, filter, onChange, onClose }) {
 
     return (
         <Sheet title={t('defects.filter.title')} closeLabel={t('common.done')} onClose={onClose}>
+            {criteriaCount > 0 ? (
+                <SectionHeader
+                    title={t('defects.filter.activeCount', { count: criteriaCount })}
+                    actionLabel={t('defects.filter.reset')}
+                    onAction={resetCriteria}
+                />
+            ) : (
+                <SectionHeader title={t('defects.filter.allDefects')} />
+            )}
             <PillGroup
                 title={t('defects.filter.status')}
                 options={DEFECT_STATUSES.map((value) => ({
@@ -56,12 +67,6 @@ export function DefectFilterSheet({ options, filter, onChange, onClose }) {
                 title={t('defects.fields.trade')}
                 options={trades.map((trade) => ({ value: trade, label: trade }))}
                 {...bindField('trades')}
-            />
-            <Button
-                variant="secondary"
-                label={t('defects.filter.reset')}
-                disabled={countFilterCriteria(filter) === 0}
-                onPress={() => onChange({ ...EMPTY_DEFECT_FILTER, searchText: filter.searchText })}
             />
         </Sheet>
     );

@@ -29,6 +29,7 @@ export function useBulkRules() {
 
     return {
         getProject,
+        canApply,
         getSkipReason,
         listActions: (defects) =>
             Object.keys(RULES_BY_ACTION).filter((action) => defects.some((defect) => canApply(action, defect))),
