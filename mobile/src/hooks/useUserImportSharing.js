@@ -3,19 +3,27 @@ import { useTranslation } from 'react-i18next';
 import { getCacheDirectory } from '../storage/mediaCache';
 import { useAction } from './useAction';
 import { useServices } from './useRuntime';
-import { useWorkspace } from './useWorkspace';
+import { useOrganization, useWorkspace } from './useWorkspace';
+
+const INVITATION_SEPARATOR = `\n\n${'-'.repeat(30)}\n\n`;
 
 /** Returns two actions whose `run(rows)` shares one invitation for each imported row. */
 export function useUserImportSharing() {
     const { t } = useTranslation();
     const { files, sharing } = useServices();
     const { userId } = useWorkspace();
+    const organization = useOrganization();
 
     function buildInvitations(rows) {
         const invitations = rows.map(({ user, signInCode }) =>
-            t('userImport.codes.invitation', { name: user.displayName, identifier: getIdentifier(user), signInCode }),
+            t('users.code.shareText', {
+                name: user.displayName,
+                organization: organization.name,
+                identifier: getIdentifier(user),
+                signInCode,
+            }),
         );
-        return invitations.join('\n\n');
+        return invitations.join(INVITATION_SEPARATOR);
     }
 
     const shareAsText = useAction((rows) => sharing.shareText(buildInvitations(rows)));

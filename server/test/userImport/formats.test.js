@@ -34,6 +34,7 @@ test.each([
     ['German headings and roles', `Name,E-Mail,Benutzername,Rolle,Personalnummer\n${ROW.replace('lead', 'Bauleiter')}`],
     ['first names in their own column', `Vorname,${HEADER}\n${ROW.replace(' ', ',')}`],
     ['decomposed umlauts and no-break spaces', CLEAN_FILE.normalize('NFD').replaceAll(' ', '\u00a0')],
+    ['NUL padding', CLEAN_FILE.replace('Müller', 'Müller\0\0')],
     [
         'extra and reordered columns',
         'Role,Phone,Personnel number,Username,Email,Name\nlead,0171,00042,Joerg,JOERG@bau.example,Jörg Müller',
@@ -74,6 +75,12 @@ test.each([
     const { body } = await postImport(admin, content).expect(422);
 
     expect(body.error.details.fields).toEqual({ file: code });
+});
+
+test('an unquoted comma in a name fails its row instead of shifting the username', async () => {
+    const rows = await previewRows(admin, 'Name,Username\nMüller, Jörg,joerg\nAna,ana,,\nBen,ben');
+
+    expect(rows).toMatchObject([{ error: { code: 'extra_cells' } }, { error: null }, { error: null }]);
 });
 
 test('an unclosed quotation mark is refused with its row', async () => {

@@ -17,7 +17,7 @@ import { colors } from '../../constants/theme';
 import { useUserImportSharing } from '../../hooks/useUserImportSharing';
 
 // Android limits the size of shared text, so a longer list is offered only as a file.
-const MAX_TEXT_ROWS = 200;
+const MAX_TEXT_ROWS = 100;
 
 function CodeRow({ row: { user, signInCode }, onShare }) {
     const { t } = useTranslation();
@@ -29,7 +29,7 @@ function CodeRow({ row: { user, signInCode }, onShare }) {
                 subtitle={getIdentifier(user)}
                 trailing={
                     <IconButton
-                        icon="share-2"
+                        icon="share"
                         label={t('userImport.codes.shareOne', { name: user.displayName })}
                         color={colors.primary}
                         fill={colors.tint}
@@ -55,7 +55,7 @@ export function ImportCodes({ rows, skippedCount }) {
             <RecordList
                 overlapsHeader
                 query={{ data: rows }}
-                keyExtractor={(row) => row.user.id}
+                keyExtractor={(row) => String(row.rowNumber)}
                 header={
                     <SummaryCard
                         icon="check"
@@ -72,7 +72,7 @@ export function ImportCodes({ rows, skippedCount }) {
             />
             <BottomBar>
                 <Button variant="secondary" label={t('common.done')} onPress={() => navigation.goBack()} />
-                <Button icon="share-2" label={t('userImport.codes.shareAll')} onPress={() => setIsMenuOpen(true)} />
+                <Button icon="share" label={t('userImport.codes.shareAll')} onPress={() => setIsMenuOpen(true)} />
             </BottomBar>
             {isMenuOpen && (
                 <MenuSheet

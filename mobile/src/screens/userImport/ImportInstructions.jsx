@@ -10,6 +10,7 @@ import { ScrollContent } from '../../components/ScrollContent';
 import { SectionHeader } from '../../components/SectionHeader';
 import { SummaryCard } from '../../components/SummaryCard';
 import { describeError } from '../../i18n/errorText';
+import { ConnectionNotice } from '../account/ConnectionNotice';
 
 const COLUMN_ICONS = { name: 'user', identifier: 'at-sign', role: 'shield', personnelNumber: 'hash' };
 
@@ -30,6 +31,7 @@ export function ImportInstructions({ fileError, chooseFile }) {
                 >
                     {fileError && <Banner message={errorMessage} />}
                 </SummaryCard>
+                <ConnectionNotice />
                 <SectionHeader title={t('userImport.instructions.columns')} />
                 <RowGroup>
                     {Object.entries(COLUMN_ICONS).map(([column, icon]) => (

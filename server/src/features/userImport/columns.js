@@ -39,12 +39,12 @@ export function isHeaderRow(cells) {
     return hasName && (fields.includes('email') || fields.includes('username'));
 }
 
-/** Removes what pasted text brings along: line breaks, no-break spaces and zero-width characters. */
+/** Removes what pasted text brings along: line breaks, no-break spaces, control and zero-width characters. */
 function cleanCell(cell = '') {
     return cell
         .normalize()
         .replace(/[\u00ad\u200b\u200e\u200f\u2060\ufeff]/g, '')
-        .replace(/\s+/g, ' ')
+        .replace(/[\s\p{Cc}]+/gu, ' ')
         .trim();
 }
 

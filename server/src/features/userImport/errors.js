@@ -21,6 +21,10 @@ export function createQuoteError(rowNumber) {
     return new ApiError(422, 'misplaced_quote', `Row ${rowNumber} has a misplaced quotation mark`, { rowNumber });
 }
 
+export function createExtraCellsError(rowNumber) {
+    return new ApiError(422, 'extra_cells', `Row ${rowNumber} has more cells than the header`);
+}
+
 export function createTableSizeError() {
     return new ApiError(413, 'table_too_large', `The file exceeds ${MAX_IMPORT_ROWS} rows or has too many cells`, {
         maxRows: MAX_IMPORT_ROWS,

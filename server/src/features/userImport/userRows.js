@@ -5,7 +5,7 @@ import { userCreateSchema } from '@chalkline/domain/users';
 import { parseInput } from '@chalkline/domain/validation';
 import { isHeaderRow, listColumnFields, readUserValues } from './columns.js';
 import { readCsvRows } from './csv.js';
-import { createNoUsersError, createTableSizeError } from './errors.js';
+import { createExtraCellsError, createNoUsersError, createTableSizeError } from './errors.js';
 import { readXlsxRows } from './xlsx.js';
 
 const ZIP_SIGNATURE = 'PK\x03\x04';
@@ -22,11 +22,16 @@ function listFilledRows(table) {
     const columnFields = listColumnFields(table[headerIndex]);
     return table.flatMap((cells, index) => {
         const user = index > headerIndex && readUserValues(columnFields, cells);
-        return user && !isHeaderRow(cells) ? [{ rowNumber: index + 1, user }] : [];
+        const hasExtraCells = cells.slice(columnFields.length).some(Boolean);
+        return user && !isHeaderRow(cells) ? [{ rowNumber: index + 1, user, hasExtraCells }] : [];
     });
 }
 
-function validateRow(row) {
+function validateRow({ hasExtraCells, ...row }) {
+    // An unquoted delimiter in a value shifts the later values into columns where they can still be valid.
+    if (hasExtraCells) {
+        return { ...row, error: createExtraCellsError(row.rowNumber) };
+    }
     try {
         return { ...row, user: parseInput(userCreateSchema, row.user), error: null };
     } catch (error) {
