@@ -16,6 +16,10 @@ test('acceptance check 11: a deletion request is recorded, reaches the admin and
     await openDeepLink('data-deletion');
     await pressControl('Request data deletion');
     await pressControl('Send request');
+    await expectText('Withdraw request');
+    await pressControl('Back');
+    await expectNoText('Deletion requested');
+    await openDeepLink('profile');
 
     await expectText('Deletion requested');
     expect((await worker.getJson('/me')).user.deletionRequestedAt).toEqual(expect.any(String));

@@ -15,6 +15,7 @@ import { useDeletionActions, useDeletionDates } from '../../hooks/useDeletion';
 import { useUsers } from '../../hooks/useUsers';
 import { useCurrentUser } from '../../hooks/useWorkspace';
 import { showSuccess } from '../../utils/feedback';
+import { ConnectionNotice } from '../account/ConnectionNotice';
 import { DeletionScope } from './DeletionScope';
 
 function LastAdminBanner({ user }) {
@@ -72,6 +73,7 @@ export function DataDeletionScreen() {
             <Header title={t('deletion.title')} overlap={LEAD_CARD_OVERLAP} />
             <ScrollContent overlapsHeader>
                 {user.deletionRequestedAt ? <RequestStatus user={user} /> : <Explanation user={user} />}
+                <ConnectionNotice />
                 <DeletionScope scope="erased" />
                 <DeletionScope scope="kept" />
             </ScrollContent>

@@ -14,6 +14,7 @@ import { useDeletionActions } from '../../hooks/useDeletion';
 import { useUsers } from '../../hooks/useUsers';
 import { useCurrentUser } from '../../hooks/useWorkspace';
 import { showSuccess } from '../../utils/feedback';
+import { ConnectionNotice } from '../account/ConnectionNotice';
 import { DeletionRequestCard } from './DeletionRequestCard';
 
 function EraseSheet({ user, onClose }) {
@@ -43,14 +44,19 @@ function RequestList({ usersQuery }) {
     const requesters = usersQuery.data
         .filter((user) => user.deletionRequestedAt)
         .sort((first, second) => first.deletionRequestedAt.localeCompare(second.deletionRequestedAt));
-    const note = t('deletion.requests.note', { days: DELETION_DELAY_DAYS });
+    const notices = (
+        <>
+            <ConnectionNotice />
+            <Banner tone="blue" icon="info" message={t('deletion.requests.note', { days: DELETION_DELAY_DAYS })} />
+        </>
+    );
     return (
         <Screen>
             <Header title={t('deletion.requests.title')} />
             <RecordList
                 query={usersQuery}
                 items={requesters}
-                header={requesters.length > 0 ? <Banner tone="blue" icon="info" message={note} /> : null}
+                header={requesters.length > 0 ? notices : null}
                 renderItem={(user) => (
                     <DeletionRequestCard
                         user={user}
