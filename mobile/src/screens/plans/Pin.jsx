@@ -1,16 +1,19 @@
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
-import { colors, radii, shadows, tones } from '../../constants/theme';
+import { colors, radii, tones } from '../../constants/theme';
 import { STATUS_STYLES } from '../defects/defectStyles';
 
 export const PIN_SIZE = 34;
 export const LARGE_PIN_SIZE = 44;
 
+// The theme's shadows are too soft to separate a white border from white paper.
+const MARKER_SHADOW = '0 1px 4px rgba(30, 41, 59, 0.45)';
+
 /** A drop whose tip is its bottom left corner. */
 function PinShape({ size, color, children }) {
-    const shape = { width: size, height: size, borderRadius: size / 2, backgroundColor: color };
-    return <View style={[styles.pin, shape, styles.tip]}>{children}</View>;
+    const shape = { width: size, height: size, borderRadius: size / 2, borderBottomLeftRadius: 0 };
+    return <View style={[styles.pin, shape, { backgroundColor: color }]}>{children}</View>;
 }
 
 /** A defect has no number until the server has received it. */
@@ -58,9 +61,8 @@ const styles = StyleSheet.create({
         justifyContent: 'center',
         borderWidth: 2,
         borderColor: colors.card,
-        boxShadow: shadows.floating,
+        boxShadow: MARKER_SHADOW,
     },
-    tip: { borderBottomLeftRadius: 0 },
     cluster: {
         minWidth: 40,
         height: PIN_SIZE,
@@ -73,7 +75,7 @@ const styles = StyleSheet.create({
         borderWidth: 2,
         borderColor: colors.text,
         backgroundColor: colors.card,
-        boxShadow: shadows.floating,
+        boxShadow: MARKER_SHADOW,
     },
     longCount: { fontSize: 11 },
 });

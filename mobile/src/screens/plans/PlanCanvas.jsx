@@ -72,6 +72,6 @@ const styles = StyleSheet.create({
     },
     top: { top: radii.header + spacing.md },
     controls: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, pointerEvents: 'box-none' },
-    zoomButton: { boxShadow: shadows.floating },
+    zoomButton: { borderWidth: 1, borderColor: colors.divider, boxShadow: shadows.floating },
     action: { flexShrink: 1, marginLeft: 'auto' },
 });
