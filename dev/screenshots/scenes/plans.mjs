@@ -10,7 +10,16 @@ async function openPlans(app, login, projectName) {
 
 function tapPlan(app) {
     const { width, height } = app.page.viewportSize();
-    return app.page.mouse.click(width * 0.3, height * 0.55);
+    return app.page.mouse.click(width * 0.5, height * 0.5);
+}
+
+async function saveDefect(app, title) {
+    await app.pressControl(app.t('photos.addPhoto'));
+    await app.pressControl(app.t('photos.camera.shutter'));
+    await app.pressControl(app.t('common.next'));
+    await app.fillField(app.t('defects.fields.title'), title);
+    await app.pressControl(app.t('common.save'));
+    await app.findControl(app.t('plans.pin.add')).waitFor();
 }
 
 async function pickDocument(app, file) {
@@ -38,6 +47,7 @@ defineScene('pins on a plan', async (app) => {
 
 defineScene('a defect from a plan', async (app) => {
     await openPlans(app, LOGINS.lead, 'Hall 3');
+    await app.setOffline(true);
     await app.pressControl(app.t('plans.zoomIn'));
     await app.pressControl(app.t('plans.pin.add'));
     await app.capture('plan-add-pin');
@@ -49,6 +59,16 @@ defineScene('a defect from a plan', async (app) => {
     await app.capture('plan-pin-row');
     await app.pressText(app.t('plans.pin.isSet'));
     await app.capture('plan-pin-picker');
+    await app.pressControl(app.t('common.done'));
+    await saveDefect(app, 'Floor joint open');
+    await app.capture('plan-pin-waiting');
+
+    await app.pressControl(app.t('plans.pin.add'));
+    await tapPlan(app);
+    await app.pressControl(app.t('plans.pin.startDefect'));
+    await saveDefect(app, 'Floor coating peels');
+    await app.pressControl(app.t('plans.cluster', { count: 2 }));
+    await app.capture('plan-cluster');
 });
 
 defineScene('managing plans', async (app) => {
@@ -69,9 +89,12 @@ defineScene('managing plans', async (app) => {
 });
 
 defineScene('removing the last plan', async (app) => {
+    // Only thumbnails arrive, because their URLs have a query.
+    await app.page.route(/\/files\/[^?]+$/, (route) => route.abort());
     await openPlans(app, LOGINS.admin, 'Harbour');
     await app.setOffline(true);
-    await app.capture('plan-no-pins');
+    await app.expectText(app.t('plans.notDownloaded'));
+    await app.capture('plan-not-downloaded');
     await app.pressControl(app.t('plans.options'));
     await app.pressControl(app.t('plans.remove.action'));
     await app.capture('plan-remove');
