@@ -7,6 +7,8 @@ import { createDirectoryStore } from '../../src/media/directoryStore.js';
 import { startServer } from '../../src/server.js';
 import { createTemporaryDatabase } from './database.js';
 
+export const TEST_JWT_SECRET = 'test-secret-with-at-least-32-characters';
+
 const ignoreMessage = () => {};
 
 // Unlike the production logger, this one prints the message of an unexpected error.
@@ -34,7 +36,7 @@ export async function startTestServer(options) {
         databaseUrl: database.url,
         host: '127.0.0.1',
         port: 0,
-        jwtSecret: 'test-secret-with-at-least-32-characters',
+        jwtSecret: TEST_JWT_SECRET,
         scryptCost: 16,
         jobs: [],
         mediaStore: createDirectoryStore(mediaDirectory),
