@@ -35,10 +35,16 @@ async function decodeImage(filePath) {
     }
 }
 
+// XML gets no type, since a browser would run the scripts in an SVG or XHTML document.
+async function detectMimeType(filePath) {
+    const fileType = await fileTypeFromFile(filePath);
+    return fileType && fileType.ext !== 'xml' ? fileType.mime : 'application/octet-stream';
+}
+
 /** Types `file` (`{ path, size }`) by its content, and stores it with its image variants under a new key. */
 export async function storeMediaObject(mediaStore, orgId, file) {
     const storageKey = randomUUID();
-    const mimeType = (await fileTypeFromFile(file.path))?.mime ?? 'application/octet-stream';
+    const mimeType = await detectMimeType(file.path);
     const image = RASTER_TYPES.includes(mimeType) ? await decodeImage(file.path) : null;
 
     await mediaStore.putObject(getObjectName(orgId, storageKey), createReadStream(file.path));
