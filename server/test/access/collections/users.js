@@ -1,7 +1,14 @@
 import { createEmail, createUser } from '../../support/fixtures.js';
 import { NON_ADMINS, ORGANIZATION } from '../site.js';
 
+const anyAdmin = { allowed: ['admin', 'otherAdmin'], forbidden: NON_ADMINS };
 const adminOnly = { record: ({ admin }) => createUser(admin), allowed: ['admin'], forbidden: NON_ADMINS };
+
+async function createUserWithDeletionRequest({ admin }) {
+    const user = await createUser(admin);
+    await user.request('post', '/me/deletion-request').expect(200);
+    return user;
+}
 
 export default {
     visibleTo: ORGANIZATION,
@@ -11,11 +18,21 @@ export default {
     },
     actions: {
         'create a user in the own organization': {
+            ...anyAdmin,
             op: 'create',
             request: ({ user }) =>
                 user.request('post', '/users').send({ displayName: 'Nora New', email: createEmail() }),
-            allowed: ['admin', 'otherAdmin'],
-            forbidden: NON_ADMINS,
+        },
+        'import users into the own organization': {
+            ...anyAdmin,
+            request: ({ user }) =>
+                user
+                    .request('post', '/users/import')
+                    .attach('file', Buffer.from(`Name,Email\nNora New,${createEmail()}`), 'users.csv'),
+        },
+        'rename the own organization': {
+            ...anyAdmin,
+            request: ({ user }) => user.request('patch', '/organization').send({ name: 'Renamed Bau' }),
         },
         'rename a user': { ...adminOnly, op: 'update', payload: { displayName: 'Nora Renamed' } },
         'change a role': { ...adminOnly, op: 'update', payload: { role: 'lead' } },
@@ -23,6 +40,11 @@ export default {
         'issue a sign-in code': {
             ...adminOnly,
             request: ({ user, record }) => user.request('post', `/users/${record.id}/sign-in-code`),
+        },
+        'anonymize a user': {
+            ...adminOnly,
+            record: createUserWithDeletionRequest,
+            request: ({ user, record }) => user.request('post', `/users/${record.id}/anonymize`),
         },
     },
 };
