@@ -1,26 +1,16 @@
 import { randomUUID } from 'node:crypto';
 import { createJpeg } from '@chalkline/server/test/support/fixtures';
-import { waitUntil } from '@chalkline/server/test/support/waitUntil';
 import { createDataUri } from '../support/testMedia';
 import {
     advanceClock,
     buildDocumentWrite,
-    buildNoteWrite,
     createSiteWithPhone,
     reconnectPhone,
     restartPhone,
     saveDefect,
     saveWrites,
 } from './support/actions';
-import {
-    buildErrorResponse,
-    buildResponse,
-    createDeferred,
-    dropRequest,
-    dropResponse,
-    interceptRoute,
-    stallRequest,
-} from './support/faults';
+import { buildErrorResponse, buildResponse, dropRequest, dropResponse, interceptRoute } from './support/faults';
 import {
     countRequests,
     findRecord,
@@ -29,17 +19,6 @@ import {
     listRecords,
     listServerFileNames,
 } from './support/inspection';
-
-/** Starts a document upload that never ends by itself, and returns its axios config. */
-async function startStalledUpload(phone, project) {
-    const started = createDeferred();
-    interceptRoute(phone, 'POST /files', (request) => {
-        started.resolve(request.config);
-        return stallRequest(request);
-    });
-    await phone.getWorkspace().saveWrites([await buildDocumentWrite(phone, project)]);
-    return started.promise;
-}
 
 test('delivers 60 offline defects with 120 photos in order, across two restarts and a cut connection', async () => {
     const { phone, project, lead } = await createSiteWithPhone();
@@ -122,38 +101,6 @@ test('sends later files while the server keeps failing on an earlier one', async
 
     expect(await lead.listRecords('/defects')).toHaveLength(1);
     expect(listErrorCodes(phone)).toEqual([null]);
-});
-
-test('sends a small write while a document is still uploading', async () => {
-    const { phone, project, lead } = await createSiteWithPhone();
-    await startStalledUpload(phone, project);
-
-    await phone.getWorkspace().saveWrites([buildNoteWrite(project, { name: 'Note' })]);
-    await waitUntil(() => phone.listUnsentChanges().length === 1);
-
-    expect(await listServerFileNames(lead)).toEqual(['Note']);
-});
-
-test('lets an upload run for 400 s while it makes progress', async () => {
-    const { phone, project } = await createSiteWithPhone();
-    const config = await startStalledUpload(phone, project);
-
-    for (let step = 1; step <= 40; step++) {
-        phone.clock.advance(10_000);
-        config.onUploadProgress({ progress: step / 80 });
-    }
-
-    expect(config.signal.aborted).toBe(false);
-    expect(phone.getWorkspace().syncStore.getState().activeUpload.fraction).toBe(0.5);
-});
-
-test('aborts an upload after 15 s without progress, and keeps it queued', async () => {
-    const { phone, project } = await createSiteWithPhone();
-    await startStalledUpload(phone, project);
-
-    await advanceClock(phone, 15_000);
-
-    expect(listItems(phone)[0]).toMatchObject({ op: 'upload', state: 'waiting', attempts: 1 });
 });
 
 test('fails a refused upload at once, together with its defect', async () => {

@@ -1,8 +1,11 @@
 import { createResponseError, NetworkError } from './errors';
 import { REQUEST_TIMEOUT_MS } from './http';
+import { createStallTimer } from './stallTimer';
 
 // A failed download has a status, but no body that could name its error.
 const DOWNLOAD_ERROR_CODES = { 401: 'invalid_token', 403: 'forbidden', 404: 'not_found' };
+// Progress counts the bytes in the socket's send buffer, which a slow connection takes long to drain.
+const RESPONSE_TIMEOUT_MS = 60_000;
 
 function parseJsonBody(text) {
     try {
@@ -21,12 +24,12 @@ export function createTransfers({ files, clock, serverUrl }, client) {
         }
         const abortController = new AbortController();
         const abortTransfer = () => abortController.abort();
-        let timer = clock.setTimeout(abortTransfer, timeoutMs);
+        const stallTimer = createStallTimer(clock, abortTransfer);
+        stallTimer.restart(timeoutMs);
         client.signal.addEventListener('abort', abortTransfer);
 
         function handleProgress(fraction) {
-            clock.clearTimeout(timer);
-            timer = clock.setTimeout(abortTransfer, timeoutMs);
+            stallTimer.restart(fraction < 1 ? timeoutMs : Math.max(timeoutMs, RESPONSE_TIMEOUT_MS));
             onProgress?.(fraction);
         }
 
@@ -40,7 +43,7 @@ export function createTransfers({ files, clock, serverUrl }, client) {
         } catch (error) {
             throw new NetworkError(`The transfer failed with ${error.name}`);
         } finally {
-            clock.clearTimeout(timer);
+            stallTimer.stop();
             client.signal.removeEventListener('abort', abortTransfer);
         }
     }
