@@ -8,6 +8,9 @@ const ARROW_HEAD_ANGLE = Math.PI / 6;
 // As fractions of the font size. They are estimates, since the app and the report use different fonts.
 const CHARACTER_WIDTH = 0.62;
 const DESCENDER_HEIGHT = 0.3;
+// The outline keeps text readable on any surface. Its width is a fraction of the font size.
+const TEXT_OUTLINE_WIDTH = 0.14;
+const TEXT_OUTLINE_COLOR = '#1E293B';
 
 function formatPoint([x, y]) {
     return `${x.toFixed(2)} ${y.toFixed(2)}`;
@@ -45,6 +48,8 @@ function layOutText(text, [x, y], { width, height }) {
         x: Math.max(0, Math.min(x, width - widthInEms * fontSize)),
         y: Math.max(fontSize, Math.min(y, height - DESCENDER_HEIGHT * fontSize)),
         fontSize,
+        outlineWidth: TEXT_OUTLINE_WIDTH * fontSize,
+        outlineColor: TEXT_OUTLINE_COLOR,
     };
 }
 
@@ -53,7 +58,7 @@ const PATH_BUILDERS = { arrow: buildArrowPath, circle: buildCirclePath, pen: bui
 /**
  * Lays markup out on a photo of `width` × `height`, for the app and the report. A shape is
  * `{ type: 'path', path, color, strokeWidth }` with an SVG path and round caps, or
- * `{ type: 'text', text, x, y, color, fontSize }` with the start of its baseline.
+ * `{ type: 'text', text, x, y, color, fontSize, outlineWidth, outlineColor }` with the start of its baseline.
  */
 export function buildAnnotationShapes(annotations, { width, height }) {
     const longEdge = Math.max(width, height);

@@ -23,6 +23,7 @@ defineScene('recording defects offline', async (app) => {
     await app.capture('defect-form-description');
     await app.pressControl(app.t('common.done'));
     await app.fillField(app.t('defects.fields.title'), 'Tile broken beside the tap');
+    await app.findControl(app.t('photos.addPhoto')).evaluate((element) => element.scrollIntoView({ block: 'end' }));
     await app.capture('defect-form');
 
     await app.pressControl(app.t('defectForm.saveAndNext'));
@@ -53,4 +54,15 @@ defineScene('the camera without permission', async (app) => {
     await app.pressControl(app.t('photos.camera.gallery'));
     await app.expectText(app.t('photos.importFailed'));
     await app.capture('camera-import-failed');
+});
+
+defineScene('editing a defect', async (app) => {
+    await app.signIn(LOGINS.lead);
+    await app.openProject('Hall 3', 'defects');
+    await app.pressText('Live wires in open junction box');
+    await app.pressControl(app.t('defectForm.edit'));
+    await app.expectText(app.t('common.save'));
+    await app.capture('defect-form-edit');
+    await app.pressText(app.t('defects.fields.responsibleIds'));
+    await app.capture('defect-form-responsible');
 });

@@ -52,3 +52,13 @@ defineScene('marking up a photo', async (app) => {
     await app.expectText(app.t('photos.markup.open'));
     await app.capture('photo-viewer');
 });
+
+defineScene('viewing a photo offline', async (app) => {
+    await app.signIn(LOGINS.lead);
+    await app.setOffline(true);
+    await app.openProject('Hall 3', 'defects');
+    await app.pressText('Live wires in open junction box');
+    await app.pressControl(new RegExp(app.t('photos.position', { position: 1, total: '\\d+' })));
+    await app.expectText(app.t('photos.notDownloaded'));
+    await app.capture('photo-viewer-offline');
+});

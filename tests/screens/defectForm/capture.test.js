@@ -20,6 +20,8 @@ import {
     waitForDefects,
 } from './formSteps';
 
+jest.mock('@gorhom/bottom-sheet', () => require('@gorhom/bottom-sheet/mock'));
+
 describe('Save and next', () => {
     test('a repeat defect takes 4 taps and no typing', async () => {
         const { lead } = await openNewDefect();
@@ -80,15 +82,16 @@ describe('Save and next', () => {
 describe('camera', () => {
     test('the shutter takes further shots while the first is being converted', async () => {
         const { phone } = await openNewDefect();
-        const conversion = Promise.withResolvers();
-        jest.spyOn(phone.runtime.services.photos, 'convertToJpeg').mockReturnValueOnce(conversion.promise);
+        let resolveConversion;
+        const conversion = new Promise((resolve) => (resolveConversion = resolve));
+        jest.spyOn(phone.runtime.services.photos, 'convertToJpeg').mockReturnValueOnce(conversion);
         await pressControl('Add a photo');
 
         await pressControl('Take photo');
         await pressControl('Take photo');
         await pressControl('Take photo');
         await pressControl('Next');
-        conversion.resolve(await convertToJpeg(demoPhotoUris[0]));
+        resolveConversion(await convertToJpeg(demoPhotoUris[0]));
 
         expect(await screen.findByRole('button', { name: 'Photo 3 of 3' })).toBeOnTheScreen();
         await expectNoText('Next');
@@ -124,6 +127,45 @@ describe('camera', () => {
         await expectText('2 of 10');
         expect(screen.getByRole('button', { name: 'Open settings' })).toBeOnTheScreen();
         expect(screen.getByRole('button', { name: 'Take photo' })).toBeDisabled();
+    });
+});
+
+describe('photo menu', () => {
+    /** Fills the form with two gallery photos, 40 and 80 pixels wide. */
+    async function openFormWithTwoPhotos() {
+        const jpegs = await Promise.all([40, 80].map((width) => createJpeg({ width, height: 30 })));
+        const site = await openNewDefect({ deviceState: { galleryUris: jpegs.map((jpeg) => createDataUri(jpeg)) } });
+        await fillField('Title', TITLE);
+        await pressControl('Add a photo');
+        await pressControl('Choose from gallery');
+        await expectText('2 of 10');
+        await pressControl('Next');
+        return site;
+    }
+
+    async function saveAndListPhotoWidths({ lead }) {
+        await pressControl('Save');
+        const [{ photoIds }] = await waitForDefects(lead, 1);
+        const fileItems = await lead.listRecords('/file-items');
+        return photoIds.map((photoId) => fileItems.find(({ id }) => id === photoId).width);
+    }
+
+    test('a photo that is made the first is saved first', async () => {
+        const site = await openFormWithTwoPhotos();
+
+        await pressControl('Photo 2 of 2');
+        await pressControl(/Make it the first photo/);
+
+        expect(await saveAndListPhotoWidths(site)).toEqual([80, 40]);
+    });
+
+    test('a removed photo is not saved', async () => {
+        const site = await openFormWithTwoPhotos();
+
+        await pressControl('Photo 1 of 2');
+        await pressControl(/Remove/);
+
+        expect(await saveAndListPhotoWidths(site)).toEqual([80]);
     });
 });
 

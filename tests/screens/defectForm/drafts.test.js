@@ -1,15 +1,29 @@
 import { randomUUID } from 'node:crypto';
 import { OPEN_FORM_DRAFT_NAME } from '@chalkline/mobile/src/hooks/useDraftForm';
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { expectNoText, expectText, pressControl, restartApp, takePhotos } from '../../support/app';
 import { demoPhotoUris } from '../../support/testMedia';
 import { fillRequiredFields, listQueuedWrites, openNewDefect, TITLE, waitForDefects } from './formSteps';
+
+jest.mock('@gorhom/bottom-sheet', () => require('@gorhom/bottom-sheet/mock'));
 
 const findPhoto = (name) => screen.findByRole('button', { name });
 
 /** Restarts the app into the NewDefect route with `params`, as another screen would open it. */
 async function reopenForm(phone, params) {
     await phone.getWorkspace().drafts.saveDraft(OPEN_FORM_DRAFT_NAME, { name: 'NewDefect', params });
+    await restartApp(phone);
+}
+
+/** Opens the gallery from the camera, and restarts the app before the picker returns its two photos. */
+async function killBehindPicker(phone) {
+    const pickerSpy = jest
+        .spyOn(phone.runtime.services.photos, 'pickFromGallery')
+        .mockReturnValue(new Promise(() => {}));
+    // pressControl would wait for the picker's result.
+    fireEvent.press(await screen.findByRole('button', { name: 'Choose from gallery' }));
+    await waitFor(() => expect(pickerSpy).toHaveBeenCalled());
+    phone.deviceState.setState({ interruptedPickUris: demoPhotoUris });
     await restartApp(phone);
 }
 
@@ -39,14 +53,25 @@ test('a pick that Android interrupted joins the photos of the draft', async () =
 
 test('a form that was still empty returns with the pick that Android interrupted', async () => {
     const { phone } = await openNewDefect();
-    jest.spyOn(phone.runtime.services.photos, 'pickFromGallery').mockReturnValue(new Promise(() => {}));
     await pressControl('Add a photo');
-    await pressControl('Choose from gallery');
-    phone.deviceState.setState({ interruptedPickUris: demoPhotoUris });
 
-    await restartApp(phone);
+    await killBehindPicker(phone);
 
     expect(await findPhoto('Photo 2 of 2')).toBeOnTheScreen();
+});
+
+test('the repeated values of a walk survive a kill behind the picker', async () => {
+    const { phone } = await openNewDefect();
+    await fillRequiredFields();
+    await pressControl(/Add a location/);
+    await pressControl('Washroom');
+    await pressControl('Save and next');
+
+    await killBehindPicker(phone);
+
+    await expectText('2 of 10');
+    await pressControl('Next');
+    await expectText('Washroom');
 });
 
 test('the count of a walk survives a kill', async () => {

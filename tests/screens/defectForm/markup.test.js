@@ -7,6 +7,8 @@ import { expectNoText, expectText, fillField, launchApp, openDeepLink, pressCont
 import { server } from '../../support/server';
 import { failNextOutboxWrite, fillRequiredFields, openNewDefect, waitForDefects } from './formSteps';
 
+jest.mock('@gorhom/bottom-sheet', () => require('@gorhom/bottom-sheet/mock'));
+
 const TOP_LEFT = [0, 0];
 const BOTTOM_RIGHT = [1, 1];
 const DIAGONAL_ARROW = { type: 'arrow', color: 'red', points: [TOP_LEFT, BOTTOM_RIGHT] };
@@ -26,12 +28,14 @@ function dragDiagonally() {
 }
 
 /** Opens the viewer, as the user with `role`, on a defect photo that the lead took. */
-async function openSavedPhoto({ role = 'lead', annotations = [] } = {}) {
+async function openSavedPhoto({ role = 'lead', annotations = [], isOnline = true } = {}) {
     const site = await createSite(server);
     const photo = await createPhoto(site.lead, site.project, { name: 'Wall.jpg', annotations });
     const defect = await createDefect(site.lead, site.project, { photoIds: [photo.id] });
     const phone = await launchApp(site[role]);
     await openDeepLink(`defects/${defect.id}`);
+    await screen.findByRole('button', { name: 'Photo 1 of 1' });
+    phone.setOnline(isOnline);
     await pressControl('Photo 1 of 1');
     return { ...site, phone };
 }
@@ -126,4 +130,10 @@ test("a worker can share a colleague's photo but not mark it up", async () => {
     const sharedItem = await waitUntil(() => phone.deviceState.getState().sharedItems[0]);
     expect(sharedItem).toMatchObject({ name: 'Wall.jpg', mimeType: 'image/jpeg' });
     expect(screen.queryByRole('button', { name: 'Mark up' })).toBeNull();
+});
+
+test('offline, the viewer says that the full-size photo is still to load', async () => {
+    await openSavedPhoto({ isOnline: false });
+
+    await expectText('The full-size photo loads when you have a connection.');
 });

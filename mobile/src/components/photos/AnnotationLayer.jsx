@@ -1,10 +1,8 @@
 import { buildAnnotationShapes } from '@chalkline/domain/annotationShapes';
+import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { G, Path, Text } from 'react-native-svg';
-import { colors, fonts } from '../../constants/theme';
-
-// As a fraction of the font size. The outline keeps text readable on any surface.
-const TEXT_OUTLINE_WIDTH = 0.16;
+import { fonts } from '../../constants/theme';
 
 function PathShape({ path, color, strokeWidth }) {
     return (
@@ -19,16 +17,11 @@ function PathShape({ path, color, strokeWidth }) {
     );
 }
 
-function TextShape({ text, x, y, color, fontSize }) {
+function TextShape({ text, x, y, color, fontSize, outlineWidth, outlineColor }) {
     const textProps = { x, y, fontSize, fontFamily: fonts.semibold };
     return (
         <G>
-            <Text
-                {...textProps}
-                stroke={colors.scrim}
-                strokeWidth={TEXT_OUTLINE_WIDTH * fontSize}
-                strokeLinejoin="round"
-            >
+            <Text {...textProps} stroke={outlineColor} strokeWidth={outlineWidth} strokeLinejoin="round">
                 {text}
             </Text>
             <Text {...textProps} fill={color}>
@@ -39,16 +32,13 @@ function TextShape({ text, x, y, color, fontSize }) {
 }
 
 /** Draws markup over a photo of `size` that covers the parent view, cropped as that photo is. */
-export function AnnotationLayer({ annotations, size }) {
+export function AnnotationLayer({ annotations, size: { width, height } }) {
+    // The editor renders on every touch event, and a photo can hold 25,000 points.
+    const shapes = useMemo(() => buildAnnotationShapes(annotations, { width, height }), [annotations, width, height]);
     return (
         <View aria-hidden style={[StyleSheet.absoluteFill, styles.layer]}>
-            <Svg
-                width="100%"
-                height="100%"
-                viewBox={`0 0 ${size.width} ${size.height}`}
-                preserveAspectRatio="xMidYMid slice"
-            >
-                {buildAnnotationShapes(annotations, size).map((shape, index) =>
+            <Svg width="100%" height="100%" viewBox={`0 0 ${width} ${height}`} preserveAspectRatio="xMidYMid slice">
+                {shapes.map((shape, index) =>
                     shape.type === 'text' ? <TextShape key={index} {...shape} /> : <PathShape key={index} {...shape} />,
                 )}
             </Svg>

@@ -106,12 +106,12 @@ export function CameraModal({ title, subtitle, capture, onClose }) {
                         style={StyleSheet.absoluteFill}
                     />
                 )}
-                {(permission === 'denied' || previewState === 'failed') && (
-                    <CameraNotice isDenied={permission === 'denied'} />
-                )}
                 <View style={styles.failure}>
                     <CaptureFailure capture={capture} />
                 </View>
+                {(permission === 'denied' || previewState === 'failed') && (
+                    <CameraNotice isDenied={permission === 'denied'} />
+                )}
                 {hasPhotos && <RecentPhotos capture={capture} />}
             </View>
             <View style={[styles.controls, { paddingBottom: insets.bottom + 36 }]}>
@@ -150,9 +150,9 @@ export function CameraModal({ title, subtitle, capture, onClose }) {
 }
 
 const styles = StyleSheet.create({
-    viewfinder: { flex: 1, justifyContent: 'center', backgroundColor: colors.darkCard },
-    notice: { alignItems: 'center', gap: spacing.lg, padding: spacing.xxl },
-    failure: { position: 'absolute', top: spacing.md, left: spacing.gutter, right: spacing.gutter },
+    viewfinder: { flex: 1, backgroundColor: colors.darkCard },
+    notice: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.lg, padding: spacing.xxl },
+    failure: { paddingTop: spacing.md, paddingHorizontal: spacing.gutter },
     recentPhotos: {
         position: 'absolute',
         left: spacing.gutter,

@@ -29,7 +29,7 @@ export function DefectFields({ title, project, form, canAssign, savedCount, defa
                 startsInCamera={savedCount > 0 && !form.isRestored}
                 messages={{ required: t('defectForm.photoRequired') }}
             />
-            <TitleField control={control} projectId={project.id} />
+            <TitleField form={form} projectId={project.id} />
             <PriorityField control={control} />
             <RowGroup>
                 {canAssign && <ResponsibleRow control={control} project={project} />}

@@ -15,15 +15,17 @@ function NewDefectForm({ title, project, draft, walk }) {
     const navigation = useNavigation();
     const { createId } = useServices();
     const { createDefect } = useDefectWrites();
-    const initialValues = buildEmptyValues(useNewId(), project);
+    const initialValues = { ...buildEmptyValues(useNewId(), project), ...walk?.repeatedValues };
     const form = useDraftForm({ draft, schema: defectFormSchema, initialValues });
     const mergeRouteValues = useRouteValues(form);
     const savedCount = walk?.savedCount ?? 0;
 
     async function startNextDefect(savedValues) {
-        await form.resetDraft({ ...buildEmptyValues(createId(), project), ...pickRepeatedValues(savedValues) });
+        const repeatedValues = pickRepeatedValues(savedValues);
+        const planId = savedValues.pin?.planId ?? walk?.planId;
+        await form.resetDraft({ ...buildEmptyValues(createId(), project), ...repeatedValues });
         // The route's params are stored with the draft, so the walk continues after the app is killed.
-        navigation.setParams({ walk: { savedCount: savedCount + 1, planId: savedValues.pin?.planId ?? walk?.planId } });
+        navigation.setParams({ walk: { savedCount: savedCount + 1, planId, repeatedValues } });
     }
 
     async function discardDraft() {

@@ -31,7 +31,7 @@ export function PhotoActions({ photo, allowsMarkup }) {
                 <Button
                     variant="secondary"
                     icon="share"
-                    label={t('photos.share')}
+                    label={photo.annotations?.length > 0 ? t('photos.shareOriginal') : t('photos.share')}
                     isBusy={share.isPending}
                     onPress={() => share.run()}
                 />

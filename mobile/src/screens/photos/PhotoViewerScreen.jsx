@@ -2,11 +2,13 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { fitContainer, Gallery } from 'react-native-zoom-toolkit';
+import { Banner } from '../../components/Banner';
 import { Header } from '../../components/Header';
 import { Photo } from '../../components/photos/Photo';
 import { Screen } from '../../components/Screen';
-import { colors } from '../../constants/theme';
+import { colors, spacing } from '../../constants/theme';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useMediaUri } from '../../hooks/useMedia';
 import { useLivePhotos } from '../../hooks/useSavedPhotos';
 import { PhotoActions } from './PhotoActions';
 
@@ -25,6 +27,20 @@ function FittedPhoto({ photo, frame }) {
     );
 }
 
+/** Explains why only the thumbnail shows. The failed download repeats by itself. */
+function DownloadNotice({ storageKey }) {
+    const { t } = useTranslation();
+    const { data: uri, errorUpdateCount } = useMediaUri({ storageKey, variant: 'original' });
+    if (uri || errorUpdateCount === 0) {
+        return null;
+    }
+    return (
+        <View style={styles.notice}>
+            <Banner tone="blue" icon="cloud-off" message={t('photos.notDownloaded')} />
+        </View>
+    );
+}
+
 /**
  * Swipes through and zooms into `params.photos`, from `params.index`. Saved file items show their current record,
  * unless `params.isDraft` marks them as the unsaved values of a form.
@@ -37,7 +53,7 @@ export function PhotoViewerScreen({ route }) {
     const [frame, setFrame] = useState(useWindowDimensions());
     const livePhotos = useLivePhotos(route.params.photos);
     const photos = isDraft ? route.params.photos : livePhotos;
-    const { capturedAt } = photos[index];
+    const { capturedAt, storageKey } = photos[index];
 
     return (
         <Screen dark>
@@ -55,6 +71,7 @@ export function PhotoViewerScreen({ route }) {
                     renderItem={(photo) => <FittedPhoto photo={photo} frame={frame} />}
                     onIndexChange={setIndex}
                 />
+                <DownloadNotice storageKey={storageKey} />
             </View>
             <PhotoActions photo={photos[index]} allowsMarkup={!isDraft} />
         </Screen>
@@ -63,5 +80,6 @@ export function PhotoViewerScreen({ route }) {
 
 const styles = StyleSheet.create({
     gallery: { flex: 1, overflow: 'hidden' },
+    notice: { position: 'absolute', top: spacing.md, left: spacing.gutter, right: spacing.gutter },
     photo: { borderRadius: 0, backgroundColor: colors.darkCard },
 });
