@@ -2,6 +2,7 @@ import { TZDate } from '@date-fns/tz';
 import { addDays } from 'date-fns/addDays';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { formatISO } from 'date-fns/formatISO';
+import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
 
 /** Returns the calendar day of a Date as `YYYY-MM-DD`, in that Date's own zone. */
@@ -20,4 +21,16 @@ export function addDaysToDate(isoDate, dayCount) {
 
 export function countDaysBetween(fromIsoDate, toIsoDate) {
     return differenceInCalendarDays(parseISO(toIsoDate), parseISO(fromIsoDate));
+}
+
+/** Returns the `HH:mm` time of `instant` in `timeZone`. */
+export function getLocalTime(instant, timeZone) {
+    return lightFormat(new TZDate(new Date(instant), timeZone), 'HH:mm');
+}
+
+/** Returns the UTC timestamp of an `HH:mm` time on a `YYYY-MM-DD` day in `timeZone`. */
+export function getInstant(isoDate, time, timeZone) {
+    const [year, month, day] = isoDate.split('-').map(Number);
+    const [hours, minutes] = time.split(':').map(Number);
+    return new Date(new TZDate(year, month - 1, day, hours, minutes, timeZone).getTime()).toISOString();
 }

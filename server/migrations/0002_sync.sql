@@ -24,6 +24,8 @@ CREATE TABLE tombstones (
     record_id uuid NOT NULL,
     project_id uuid,
     user_id uuid,
+    -- The record was visible to its owner, the project's lead and admins.
+    includes_reviewers boolean NOT NULL,
     changed_at timestamptz NOT NULL,
     PRIMARY KEY (org_id, id)
 );

@@ -12,7 +12,9 @@ import { createOutboxRoutes } from './features/outbox/routes.js';
 import { createPlanRoutes } from './features/plans/routes.js';
 import { createProfileRoutes } from './features/profile/routes.js';
 import { createRecordRoutes } from './features/records/routes.js';
+import { createSubmissionReportRoutes } from './features/submissionReport/routes.js';
 import { createSyncRoutes } from './features/sync/routes.js';
+import { createTimesheetRoutes } from './features/timesheet/routes.js';
 import { createUserImportRoutes } from './features/userImport/routes.js';
 import { createUserRoutes } from './features/users/routes.js';
 import { requireAccessToken } from './http/authentication.js';
@@ -49,6 +51,8 @@ export function createApp(context, transport) {
     app.use(createDeletionRoutes(context));
     app.use(createPlanRoutes(context));
     app.use(createDefectReportRoutes(context));
+    app.use(createTimesheetRoutes(context));
+    app.use(createSubmissionReportRoutes(context));
     app.use(createRecordRoutes(context));
 
     app.use(() => {

@@ -25,9 +25,13 @@ export function writeAsActor(context, session, task) {
     );
 }
 
+export function findActorProject(actor, projectId) {
+    return actor.projects.find(({ id }) => id === projectId);
+}
+
 /** Returns the `{ id, leadId }` of a project that the actor can see, without a query. Answers 404 otherwise. */
 export function getActorProject(actor, projectId) {
-    const project = actor.projects.find(({ id }) => id === projectId);
+    const project = findActorProject(actor, projectId);
     if (!project) {
         throw new NotFoundError();
     }

@@ -1,6 +1,10 @@
 import { DELETED_USER_NAME } from '@chalkline/domain/deletion';
 import { queueSyncHint } from '../../realtime/events.js';
 import { endUserSessions } from '../auth/sessions.js';
+import { removeChannelStates } from '../channelStates/service.js';
+import { eraseMessages } from '../messages/service.js';
+import { eraseSignatures } from '../submissions/service.js';
+import { eraseCoordinates } from '../timeEntries/service.js';
 import { listActiveAdmins, reassignLedProjects } from '../users/queries.js';
 import { removeRequestNotifications } from './notifications.js';
 import { clearUserFields, deleteOwnNotifications } from './queries.js';
@@ -8,6 +12,11 @@ import { clearUserFields, deleteOwnNotifications } from './queries.js';
 async function reassignProjectsToAdmin(transaction, userId) {
     const successor = (await listActiveAdmins(transaction)).find(({ id }) => id !== userId);
     await reassignLedProjects(transaction, userId, successor.id);
+}
+
+async function eraseChat(transaction, userId) {
+    await eraseMessages(transaction, userId);
+    await removeChannelStates(transaction, [userId]);
 }
 
 // The row stays, because hours, defects and forms refer to it.
@@ -24,6 +33,9 @@ export const ERASURE_STEPS = [
     endUserSessions,
     deleteOwnNotifications,
     removeRequestNotifications,
+    eraseChat,
+    eraseCoordinates,
+    eraseSignatures,
     reassignProjectsToAdmin,
     eraseAccount,
 ];

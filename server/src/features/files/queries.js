@@ -48,3 +48,10 @@ export async function deleteMediaReferences(transaction, collectionName, recordI
         [transaction.orgId, collectionName, recordIds],
     );
 }
+
+export async function deleteKeyReferences(transaction, collectionName, storageKeys) {
+    await transaction.query(
+        'DELETE FROM media_references WHERE org_id = $1 AND collection = $2 AND storage_key = ANY($3)',
+        [transaction.orgId, collectionName, storageKeys],
+    );
+}

@@ -6,7 +6,7 @@ export const VISIBLE_NOTIFICATIONS_SQL = `
     WHERE n.org_id = actor.org_id AND n.user_id = actor.id
       AND (n.project_id IS NULL OR n.project_id = ANY(actor.project_ids))`;
 
-/** Skips users who are disabled or cannot see the project. */
+/** Skips users who are disabled or cannot see the project. A chat notification replaces that channel's last one. */
 export async function insertNotifications(transaction, userIds, { type, projectId, params, target }) {
     const { rows } = await transaction.query(
         `INSERT INTO notifications (org_id, changed_at, created_at, user_id, project_id, type, params,
@@ -16,6 +16,8 @@ export async function insertNotifications(transaction, userIds, { type, projectI
          WHERE u.org_id = $1 AND u.id = ANY($3) AND u.active
            AND ($4::uuid IS NULL OR u.role = 'admin' OR EXISTS (
                SELECT FROM project_members m WHERE m.org_id = u.org_id AND m.project_id = $4 AND m.user_id = u.id))
+         ON CONFLICT (org_id, target_id, user_id) WHERE type = 'chat_message'
+         DO UPDATE SET changed_at = $2, created_at = $2, params = $6, read_at = NULL
          RETURNING id, user_id AS "userId"`,
         [transaction.orgId, transaction.changedAt, userIds, projectId, type, params, target.collection, target.id],
     );
@@ -29,6 +31,14 @@ export async function saveNotification(transaction, { id, readAt }) {
         id,
         readAt,
     ]);
+}
+
+export async function markChatNotificationRead(transaction, userId, channelId) {
+    await transaction.query(
+        `UPDATE notifications SET changed_at = $2, read_at = $2
+         WHERE org_id = $1 AND type = 'chat_message' AND user_id = $3 AND target_id = $4 AND read_at IS NULL`,
+        [transaction.orgId, transaction.changedAt, userId, channelId],
+    );
 }
 
 export async function deleteProjectNotifications(transaction, projectId, userIds) {

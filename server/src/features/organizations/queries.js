@@ -22,7 +22,8 @@ export async function getOrganization(transaction) {
 
 export async function saveOrganization(transaction, { name, timeZone }) {
     await transaction.query(
-        'UPDATE organizations SET name = coalesce($2, name), time_zone = coalesce($3, time_zone) WHERE id = $1',
-        [transaction.orgId, name, timeZone],
+        `UPDATE organizations SET changed_at = $2, name = coalesce($3, name), time_zone = coalesce($4, time_zone)
+         WHERE id = $1`,
+        [transaction.orgId, transaction.changedAt, name, timeZone],
     );
 }

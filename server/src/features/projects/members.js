@@ -1,5 +1,6 @@
 import { ValidationError } from '@chalkline/domain/errors';
 import { queueSyncHint } from '../../realtime/events.js';
+import { removeChannelStates } from '../channelStates/service.js';
 import { removeProjectNotifications } from '../notifications/service.js';
 import { acceptLatestChanges } from '../outbox/lastWriteWins.js';
 import { listVisibleRowsById } from '../records/queries.js';
@@ -35,6 +36,7 @@ export async function removeMembers(transaction, project, userIds) {
     }
     await queries.deleteMembers(transaction, project.id, userIds);
     await removeProjectNotifications(transaction, project.id, userIds);
+    await removeChannelStates(transaction, userIds, project.id);
     for (const userId of userIds) {
         queueSyncHint(transaction, { scope: 'user', userId });
     }

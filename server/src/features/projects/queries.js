@@ -75,11 +75,21 @@ export async function insertMembers(transaction, projectId, userIds) {
 }
 
 export async function deleteMembers(transaction, projectId, userIds) {
-    await transaction.query('DELETE FROM project_members WHERE org_id = $1 AND project_id = $2 AND user_id = ANY($3)', [
-        transaction.orgId,
-        projectId,
-        userIds,
-    ]);
+    await transaction.query(
+        `WITH removed AS (
+             DELETE FROM project_members WHERE org_id = $1 AND project_id = $2 AND user_id = ANY($3) RETURNING *
+         )
+         INSERT INTO former_project_members SELECT org_id, project_id, user_id FROM removed ON CONFLICT DO NOTHING`,
+        [transaction.orgId, projectId, userIds],
+    );
+}
+
+export async function isFormerMember(transaction, projectId, userId) {
+    const { rowCount } = await transaction.query(
+        'SELECT FROM former_project_members WHERE org_id = $1 AND project_id = $2 AND user_id = $3',
+        [transaction.orgId, projectId, userId],
+    );
+    return rowCount > 0;
 }
 
 export async function countMembers(transaction, projectId, userIds) {

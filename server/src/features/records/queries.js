@@ -72,14 +72,17 @@ export function listChangedRows(transaction, actor, collection, { since, until, 
 export const VISIBLE_TOMBSTONES_SQL = `
     SELECT t.id, t.collection, t.record_id AS "recordId", t.project_id AS "projectId", t.changed_at AS "updatedAt"
     FROM tombstones t, actor
-    WHERE t.org_id = actor.org_id AND (t.user_id IS NULL OR t.user_id = actor.id)
-      AND (t.project_id IS NULL OR t.project_id = ANY(actor.project_ids))`;
+    WHERE t.org_id = actor.org_id AND CASE
+        WHEN t.includes_reviewers THEN actor.is_admin OR t.user_id = actor.id OR t.project_id = ANY(actor.led_project_ids)
+        WHEN t.user_id IS NOT NULL THEN t.user_id = actor.id
+        ELSE t.project_id IS NULL OR t.project_id = ANY(actor.project_ids)
+    END`;
 
 export async function insertTombstones(transaction, collectionName, removals) {
     await transaction.query(
-        `INSERT INTO tombstones (org_id, changed_at, collection, record_id, project_id, user_id)
-         SELECT $1, $2, $3, id, "projectId", "userId"
-         FROM json_to_recordset($4) AS removal (id uuid, "projectId" uuid, "userId" uuid)`,
+        `INSERT INTO tombstones (org_id, changed_at, collection, record_id, project_id, user_id, includes_reviewers)
+         SELECT $1, $2, $3, id, "projectId", "userId", "includesReviewers" IS TRUE
+         FROM json_to_recordset($4) AS removal (id uuid, "projectId" uuid, "userId" uuid, "includesReviewers" boolean)`,
         [transaction.orgId, transaction.changedAt, collectionName, JSON.stringify(removals)],
     );
 }

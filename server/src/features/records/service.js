@@ -30,7 +30,10 @@ export async function listRecordPage(transaction, actor, collection, { filters, 
     };
 }
 
-function getRemovalAudience({ projectId, userId }) {
+function getRemovalAudience({ projectId, userId, includesReviewers }) {
+    if (includesReviewers) {
+        return { scope: 'reviewers', userId, projectId };
+    }
     if (userId) {
         return { scope: 'user', userId };
     }
@@ -39,7 +42,8 @@ function getRemovalAudience({ projectId, userId }) {
 
 /**
  * Tells phones that rows were deleted, and releases their media. Each removal is `{ id, projectId }` for a
- * project's record, `{ id, userId }` for a private one, or `{ id }` for one that the whole organization saw.
+ * project's record, `{ id, userId }` for a private one, `{ id }` for one that the whole organization saw, or
+ * `{ id, userId, projectId, includesReviewers: true }` for one that its owner and reviewers saw.
  */
 export async function recordRemovals(transaction, collectionName, removals) {
     await queries.insertTombstones(transaction, collectionName, removals);

@@ -1,0 +1,5 @@
+import { isAdmin } from './roles.js';
+
+export function canManageTemplates(user) {
+    return isAdmin(user);
+}

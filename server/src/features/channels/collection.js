@@ -1,0 +1,9 @@
+import { VISIBLE_CHANNELS_SQL } from './queries.js';
+
+export const channels = {
+    name: 'channels',
+    path: '/channels',
+    visibleRecordsSql: VISIBLE_CHANNELS_SQL,
+    projectField: 'projectId',
+    filterFields: ['projectId'],
+};
