@@ -11,6 +11,8 @@ import { createFileStandIn } from '../standIns/files';
 import { CameraPreview } from './CameraPreview';
 import { DateTimePicker } from './DateTimePicker';
 import { demoPhotoUris } from './demoPhotos';
+import { SignaturePad } from './SignaturePad';
+import { createSiteMap } from './SiteMap';
 
 const disk = { get, set, keys, delete: del };
 
@@ -61,6 +63,6 @@ export function createPreviewServices({ serverUrl, deviceState }) {
         files: createFileStandIn({ disk, readUri, createUri, createFormData }),
         documents,
         crashReporter: { reportError: (error) => console.error(error) },
-        components: { CameraPreview, DateTimePicker },
+        components: { CameraPreview, DateTimePicker, SignaturePad, SiteMap: createSiteMap(deviceState) },
     };
 }

@@ -7,6 +7,13 @@ export function createDeviceState() {
         isForeground: true,
         hasCameraPermission: true,
         notificationPermission: 'granted',
+        hasMapKey: true,
+        isLocationEnabled: true,
+        locationAccess: 'precise',
+        // The default lies on the first demo site. Null never gives a fix.
+        position: { lat: 54.3155, lng: 10.1481, accuracyM: 12 },
+        hasMicrophonePermission: true,
+        openedFiles: [],
         // URIs that the gallery returns. Null returns demo photos.
         galleryUris: null,
         interruptedPickUris: [],

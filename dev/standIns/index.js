@@ -1,4 +1,7 @@
+import { createAudioStandIn } from './audio';
 import { observeState } from './deviceState';
+import { createFileViewerStandIn } from './fileViewer';
+import { createLocationStandIn } from './location';
 import { createPushStandIn } from './push';
 import { createSharingStandIn } from './sharing';
 
@@ -13,6 +16,9 @@ export function createStandIns({ deviceState, disk, demoPhotoUris, convertToJpeg
         backgroundTask: { register: async (runBackgroundTask) => deviceState.setState({ runBackgroundTask }) },
         push: createPushStandIn(deviceState),
         sharing: createSharingStandIn(deviceState, disk),
+        audio: createAudioStandIn(deviceState, disk),
+        fileViewer: createFileViewerStandIn(deviceState, disk),
+        location: createLocationStandIn(deviceState),
         photos: {
             convertToJpeg,
             pickFromGallery: async (limit) =>

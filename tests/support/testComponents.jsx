@@ -1,5 +1,7 @@
 import { DateTimePicker } from '@chalkline/dev/preview/DateTimePicker';
+import { SiteDiagram } from '@chalkline/mobile/src/components/SiteDiagram';
 import { useEffect, useImperativeHandle } from 'react';
+import { SignaturePad } from './SignaturePad';
 import { demoPhotoUris } from './testMedia';
 
 function CameraPreview({ ref, onReady }) {
@@ -10,4 +12,4 @@ function CameraPreview({ ref, onReady }) {
     return null;
 }
 
-export const testComponents = { CameraPreview, DateTimePicker };
+export const testComponents = { CameraPreview, DateTimePicker, SignaturePad, SiteMap: SiteDiagram };

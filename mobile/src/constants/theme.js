@@ -13,6 +13,7 @@ export const colors = {
     danger: '#B91C1C',
     badge: '#DC2626',
     progress: '#059669',
+    geofence: 'rgba(47, 114, 184, 0.18)',
     onDark: '#FFFFFF',
     onDarkFill: 'rgba(255, 255, 255, 0.16)',
     onDarkDecoration: 'rgba(255, 255, 255, 0.06)',

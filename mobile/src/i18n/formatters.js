@@ -40,5 +40,37 @@ export function createFormatters({ t, language, timeZone, getNow }) {
         return new Intl.NumberFormat(language, options).format(value);
     }
 
-    return { getToday, applyPattern, formatDate, formatTime, formatRelativeDate, formatDateTime, formatNumber };
+    /** "2 h 43 min". */
+    function formatDuration(minuteCount) {
+        const [hours, minutes] = [Math.floor(minuteCount / 60), minuteCount % 60];
+        if (hours === 0) {
+            return t('common.duration.minutes', { minutes });
+        }
+        return t(minutes === 0 ? 'common.duration.hours' : 'common.duration.hoursMinutes', { hours, minutes });
+    }
+
+    /** "07:00 – 15:30". */
+    function formatTimeRange(start, end) {
+        return `${formatTime(start)} – ${formatTime(end)}`;
+    }
+
+    function formatFileSize(sizeBytes) {
+        const kilobytes = Math.ceil(sizeBytes / 1024);
+        return kilobytes < 1000
+            ? `${kilobytes} KB`
+            : `${formatNumber(kilobytes / 1024, { maximumFractionDigits: 1 })} MB`;
+    }
+
+    return {
+        formatDuration,
+        formatTimeRange,
+        formatFileSize,
+        getToday,
+        applyPattern,
+        formatDate,
+        formatTime,
+        formatRelativeDate,
+        formatDateTime,
+        formatNumber,
+    };
 }

@@ -1,7 +1,11 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { ChatListScreen } from '../screens/chatList/ChatListScreen';
+import { UnreadChatBadge } from '../screens/chatList/UnreadChatBadge';
+import { FormsScreen } from '../screens/forms/FormsScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { MoreScreen } from '../screens/more/MoreScreen';
 import { ProjectListScreen } from '../screens/projects/ProjectListScreen';
+import { TimeScreen } from '../screens/time/TimeScreen';
 import { TabBar } from './TabBar';
 
 const Tab = createBottomTabNavigator();
@@ -10,6 +14,9 @@ const Tab = createBottomTabNavigator();
 export const TABS = [
     { name: 'Home', path: '', icon: 'home', component: HomeScreen },
     { name: 'Projects', path: 'projects', icon: 'layers', component: ProjectListScreen },
+    { name: 'Chat', path: 'chat', icon: 'message-circle', component: ChatListScreen, Badge: UnreadChatBadge },
+    { name: 'Time', path: 'time', icon: 'clock', component: TimeScreen },
+    { name: 'Forms', path: 'forms', icon: 'clipboard', component: FormsScreen },
     { name: 'More', path: 'more', icon: 'menu', component: MoreScreen },
 ];
 

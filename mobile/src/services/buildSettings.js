@@ -1,4 +1,5 @@
 import Constants from 'expo-constants';
+import { Platform } from 'react-native';
 
 export function readServerUrl() {
     const { serverUrl } = Constants.expoConfig.extra;
@@ -10,4 +11,9 @@ export function readServerUrl() {
 
 export function readSentryDsn() {
     return Constants.expoConfig.extra.sentryDsn;
+}
+
+/** Google's map crashes on Android without a key. Apple's needs none. */
+export function canShowMap() {
+    return Platform.OS === 'ios' || Constants.expoConfig.extra.hasAndroidMapKey === true;
 }

@@ -1,6 +1,12 @@
+import { APPOINTMENT_INDEXES } from './queries/appointments';
 import { DEFECT_FORM_INDEXES } from './queries/defectForm';
 import { DEFECT_INDEXES } from './queries/defects';
+import { FILE_ITEM_INDEXES } from './queries/fileItems';
+import { MESSAGE_INDEXES } from './queries/messages';
 import { NOTIFICATION_INDEXES } from './queries/notifications';
+import { SUBMISSION_INDEXES } from './queries/submissions';
+import { TIME_ENTRY_INDEXES } from './queries/timeEntries';
+import { TIME_REQUEST_INDEXES } from './queries/timeRequests';
 
 // Migration N takes a database from user_version N to N + 1. A released migration never changes.
 const MIGRATIONS = [
@@ -39,7 +45,17 @@ const MIGRATIONS = [
 ];
 
 // An index holds no data of its own, so each stands beside the queries that need it and needs no migration.
-const INDEXES = [...DEFECT_INDEXES, ...DEFECT_FORM_INDEXES, ...NOTIFICATION_INDEXES];
+const INDEXES = [
+    ...DEFECT_INDEXES,
+    ...DEFECT_FORM_INDEXES,
+    ...FILE_ITEM_INDEXES,
+    ...APPOINTMENT_INDEXES,
+    ...TIME_ENTRY_INDEXES,
+    ...TIME_REQUEST_INDEXES,
+    ...MESSAGE_INDEXES,
+    ...SUBMISSION_INDEXES,
+    ...NOTIFICATION_INDEXES,
+];
 
 export async function migrateDatabase(database) {
     const [{ user_version: version }] = await database.query('PRAGMA user_version');

@@ -1,4 +1,4 @@
-export const MEDIA_COLLECTIONS = ['fileItems', 'plans'];
+export const MEDIA_COLLECTIONS = ['fileItems', 'plans', 'messages', 'submissions'];
 
 // Every storage key of a synced record, with the variant that must be available offline, if any.
 const RECORD_MEDIA_SQL = `
@@ -6,7 +6,13 @@ const RECORD_MEDIA_SQL = `
     FROM stored_records WHERE collection = 'fileItems'
     UNION ALL
     SELECT server_data ->> 'storageKey', value
-    FROM stored_records, json_each('["thumbnail", "original"]') WHERE collection = 'plans'`;
+    FROM stored_records, json_each('["thumbnail", "original"]') WHERE collection = 'plans'
+    UNION ALL
+    SELECT server_data ->> '$.attachment.storageKey',
+           CASE server_data ->> '$.attachment.kind' WHEN 'photo' THEN 'thumbnail' END
+    FROM stored_records WHERE collection = 'messages'
+    UNION ALL
+    SELECT value, 'thumbnail' FROM stored_records, json_each(server_data, '$.storageKeys') WHERE collection = 'submissions'`;
 
 export function listMissingOfflineMedia(database) {
     return database.query(

@@ -1,0 +1,3 @@
+export function SignaturePad() {
+    return null;
+}

@@ -1,0 +1,14 @@
+import { useCurrentUser, useWorkspace } from './useWorkspace';
+
+export function useReviewWrites() {
+    const { saveWrites, serverClock } = useWorkspace();
+    const user = useCurrentUser();
+
+    /** Saves one `{ status, reviewComment }` for all `ids` of `collection`. */
+    function saveReview(collection, ids, payload) {
+        const localFields = { reviewerId: user.id, reviewedAt: new Date(serverClock.now()).toISOString() };
+        return saveWrites(ids.map((docId) => ({ op: 'update', collection, docId, payload, localFields })));
+    }
+
+    return { saveReview };
+}

@@ -1,0 +1,3 @@
+export function NextAppointment() {
+    return null;
+}

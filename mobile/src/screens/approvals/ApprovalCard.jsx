@@ -1,0 +1,39 @@
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Avatar } from '../../components/Avatar';
+import { Card } from '../../components/Card';
+import { Chip } from '../../components/Chip';
+import { SyncCaption } from '../../components/SyncState';
+import { spacing } from '../../constants/theme';
+import { useProject } from '../../hooks/useProjects';
+import { useUserLookup } from '../../hooks/useUsers';
+import { ReviewActions } from './ReviewActions';
+
+/** One decision about `records`, which share their author and project. `chip` holds the props of their kind's Chip. */
+export function ApprovalCard({ collection, records, dateText, chip, children }) {
+    const [{ id, userId, projectId, syncState }] = records;
+    const author = useUserLookup()(userId);
+    const { data: project } = useProject(projectId);
+    return (
+        <Card>
+            <View style={styles.header}>
+                <Avatar user={author} size={44} />
+                <View style={styles.author}>
+                    <AppText variant="cardTitle" numberOfLines={1}>
+                        {author.displayName}
+                    </AppText>
+                    <SyncCaption syncState={syncState} details={[dateText, project?.name]} />
+                </View>
+                <Chip {...chip} />
+            </View>
+            {children}
+            {/* The list recycles this card, and a typed comment must not pass to another record. */}
+            <ReviewActions key={id} collection={collection} ids={records.map((record) => record.id)} />
+        </Card>
+    );
+}
+
+const styles = StyleSheet.create({
+    header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+    author: { flex: 1 },
+});

@@ -1,0 +1,3 @@
+export function ApprovalsTile() {
+    return null;
+}

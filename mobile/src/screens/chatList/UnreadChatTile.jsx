@@ -1,0 +1,3 @@
+export function UnreadChatTile() {
+    return null;
+}

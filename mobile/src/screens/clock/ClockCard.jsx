@@ -1,0 +1,3 @@
+export function ClockCard() {
+    return null;
+}

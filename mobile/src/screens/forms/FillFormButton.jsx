@@ -1,0 +1,3 @@
+export function FillFormButton() {
+    return null;
+}

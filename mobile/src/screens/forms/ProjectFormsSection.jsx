@@ -1,0 +1,3 @@
+export function ProjectFormsSection() {
+    return null;
+}

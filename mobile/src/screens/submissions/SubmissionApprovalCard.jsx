@@ -1,0 +1,3 @@
+export function SubmissionApprovalCard() {
+    return null;
+}
