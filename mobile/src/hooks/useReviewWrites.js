@@ -6,7 +6,7 @@ export function useReviewWrites() {
 
     /** Saves one `{ status, reviewComment }` for all `ids` of `collection`. */
     function saveReview(collection, ids, payload) {
-        const localFields = { reviewerId: user.id, reviewedAt: new Date(serverClock.now()).toISOString() };
+        const localFields = { reviewerId: user.id, reviewedAt: serverClock.getTimestamp() };
         return saveWrites(ids.map((docId) => ({ op: 'update', collection, docId, payload, localFields })));
     }
 

@@ -11,6 +11,10 @@ const RECORD_SCREENS = {
     users: () => ['DeletionRequests'],
 };
 
+export function hasRecordScreen({ collection }) {
+    return collection in RECORD_SCREENS;
+}
+
 /** Opens the screen of the record `{ collection, id }`. */
 export function openRecord(navigation, { collection, id }) {
     navigation.navigate(...RECORD_SCREENS[collection](id));

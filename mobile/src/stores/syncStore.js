@@ -12,5 +12,7 @@ export function createSyncStore({ lastSyncAt }) {
         unsentChanges: [],
         // `{ localKey, fraction }` while a file is being sent.
         activeUpload: null,
+        // The chat that is on screen raises no alerts.
+        openChannelId: null,
     }));
 }

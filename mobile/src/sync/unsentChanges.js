@@ -8,6 +8,11 @@ function buildChange(outbox, id, items) {
     return { id, items, mainItem, error: failedItem?.lastError ?? null };
 }
 
+// Reading is not work that a user expects to see waiting.
+function isWaitingReadMark({ mainItem: { collection, payload }, error }) {
+    return !error && (collection === 'notifications' || 'lastReadAt' in payload);
+}
+
 /**
  * Groups the Outbox into `{ id, items, mainItem, error }`, one per user action: a defect with its photos is one change.
  * Items that need a failed item belong to its change.
@@ -19,5 +24,6 @@ export function listUnsentChanges(outbox) {
     });
     return [...groups]
         .filter(([, items]) => items.some((item) => item.state !== 'uploaded'))
-        .map(([id, items]) => buildChange(outbox, id, items));
+        .map(([id, items]) => buildChange(outbox, id, items))
+        .filter((change) => !isWaitingReadMark(change));
 }

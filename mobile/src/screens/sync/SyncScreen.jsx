@@ -5,15 +5,15 @@ import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Header, LEAD_CARD_OVERLAP } from '../../components/Header';
 import { IconTile } from '../../components/IconTile';
-import { RowGroup } from '../../components/RowGroup';
+import { RecordList } from '../../components/RecordList';
 import { Screen } from '../../components/Screen';
-import { ScrollContent } from '../../components/ScrollContent';
 import { SectionHeader } from '../../components/SectionHeader';
 import { spacing } from '../../constants/theme';
 import { useAction } from '../../hooks/useAction';
 import { useSyncState, useWorkspace } from '../../hooks/useWorkspace';
-import { FailedChangeCard, WaitingChangeRow } from './UnsentChange';
+import { FailedChangeCard } from './FailedChangeCard';
 import { useSyncSummary } from './useSyncSummary';
+import { WaitingChangeCard } from './WaitingChangeCard';
 
 function SummaryCard() {
     const { t } = useTranslation();
@@ -43,36 +43,51 @@ function SummaryCard() {
     );
 }
 
+function FailedHeading({ changes }) {
+    const { t } = useTranslation();
+    const { retryChanges } = useWorkspace();
+    const retryAll = useAction(() => retryChanges(changes));
+    return (
+        <SectionHeader
+            title={t('sync.needsAttention')}
+            actionLabel={t('sync.retryAll')}
+            onAction={changes.length > 1 ? retryAll.run : undefined}
+        />
+    );
+}
+
 export function SyncScreen() {
     const { t } = useTranslation();
     const changes = useSyncState((state) => state.unsentChanges);
     const failedChanges = changes.filter((change) => change.error);
     const waitingChanges = changes.filter((change) => !change.error);
+
+    function renderChange(change) {
+        return (
+            <View style={styles.item}>
+                {change === failedChanges[0] && <FailedHeading changes={failedChanges} />}
+                {change === waitingChanges[0] && <SectionHeader title={t('sync.waiting')} />}
+                {change.error ? <FailedChangeCard change={change} /> : <WaitingChangeCard change={change} />}
+            </View>
+        );
+    }
+
     return (
         <Screen>
             <Header title={t('sync.title')} overlap={LEAD_CARD_OVERLAP} />
-            <ScrollContent overlapsHeader>
-                <SummaryCard />
-                {failedChanges.length > 0 && <SectionHeader title={t('sync.needsAttention')} />}
-                {failedChanges.map((change) => (
-                    <FailedChangeCard key={change.id} change={change} />
-                ))}
-                {waitingChanges.length > 0 && (
-                    <>
-                        <SectionHeader title={t('sync.waiting')} />
-                        <RowGroup>
-                            {waitingChanges.map((change) => (
-                                <WaitingChangeRow key={change.id} change={change} />
-                            ))}
-                        </RowGroup>
-                    </>
-                )}
-            </ScrollContent>
+            <RecordList
+                overlapsHeader
+                query={{ data: [...failedChanges, ...waitingChanges] }}
+                header={<SummaryCard />}
+                renderItem={renderChange}
+                ListEmptyComponent={null}
+            />
         </Screen>
     );
 }
 
 const styles = StyleSheet.create({
+    item: { gap: spacing.md },
     summary: { alignItems: 'center', paddingTop: spacing.xs },
     summaryTitle: { marginTop: 10 },
 });
