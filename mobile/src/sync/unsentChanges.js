@@ -10,7 +10,7 @@ function buildChange(outbox, id, items) {
 
 // Reading is not work that a user expects to see waiting.
 function isWaitingReadMark({ mainItem: { collection, payload }, error }) {
-    return !error && (collection === 'notifications' || 'lastReadAt' in payload);
+    return !error && (collection === 'notifications' || Boolean(payload.lastReadAt));
 }
 
 /**

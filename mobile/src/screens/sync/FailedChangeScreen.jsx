@@ -31,7 +31,12 @@ function ChangeContent({ change }) {
         <ScrollContent>
             <Banner message={reason} />
             <RowGroup>
-                <ListRow icon={icon} title={title} subtitle={timeText} onPress={canOpen ? () => openRecord(navigation, target) : undefined} />
+                <ListRow
+                    icon={icon}
+                    title={title}
+                    subtitle={timeText}
+                    onPress={canOpen ? () => openRecord(navigation, target) : undefined}
+                />
             </RowGroup>
             {texts.length + photos.length > 0 && (
                 <Card>
@@ -53,7 +58,12 @@ function ChangeActions({ change }) {
     return (
         <>
             <BottomBar>
-                <Button variant="danger" icon="trash-2" label={t('common.discard')} onPress={() => setIsConfirming(true)} />
+                <Button
+                    variant="danger"
+                    icon="trash-2"
+                    label={t('common.discard')}
+                    onPress={() => setIsConfirming(true)}
+                />
                 <Button icon="refresh-cw" label={t('common.retry')} onPress={retry.run} />
             </BottomBar>
             {isConfirming && (

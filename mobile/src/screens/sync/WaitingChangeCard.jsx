@@ -12,7 +12,9 @@ import { useChangeDescription } from './useChangeDescription';
 export function WaitingChangeCard({ change }) {
     const { t } = useTranslation();
     const { icon, title, timeText, localKeys, photos } = useChangeDescription(change);
-    const upload = useSyncState(({ activeUpload }) => (localKeys.includes(activeUpload?.localKey) ? activeUpload : null));
+    const upload = useSyncState(({ activeUpload }) =>
+        localKeys.includes(activeUpload?.localKey) ? activeUpload : null,
+    );
     const subtitle = upload
         ? t('sync.sendingFile', { position: localKeys.indexOf(upload.localKey) + 1, total: localKeys.length })
         : timeText;

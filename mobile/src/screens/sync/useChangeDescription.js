@@ -23,14 +23,26 @@ const KIND_ICONS = {
     submissions: 'clipboard',
 };
 
-const TEXT_FIELDS = ['title', 'name', 'description', 'locationNote', 'text', 'noteText', 'note', 'reason', 'reviewComment'];
+const TEXT_FIELDS = [
+    'title',
+    'name',
+    'description',
+    'locationNote',
+    'text',
+    'noteText',
+    'note',
+    'reason',
+    'reviewComment',
+];
 const TIME_FIELDS = ['clockIn', 'clockOut', 'startsAt', 'endsAt', 'proposedStart', 'proposedEnd'];
 
 function getKind({ collection, payload }, record) {
     if (collection === 'fileItems') {
         return record?.kind ?? 'document';
     }
-    return collection === 'timeEntries' ? ['clockIn', 'clockOut', 'breaks'].find((field) => payload[field]) : collection;
+    return collection === 'timeEntries'
+        ? ['clockIn', 'clockOut', 'breaks'].find((field) => payload[field])
+        : collection;
 }
 
 function listAnswerTexts({ payload, localFields }) {
@@ -63,7 +75,10 @@ export function useChangeDescription({ mainItem, items }) {
         record,
         localKeys,
         icon: KIND_ICONS[kind],
-        title: item.op === 'create' || item.collection === 'timeEntries' ? subject : t(`sync.operations.${item.op}`, { subject }),
+        title:
+            item.op === 'create' || item.collection === 'timeEntries'
+                ? subject
+                : t(`sync.operations.${item.op}`, { subject }),
         timeText: item.updatedAt && formatDateTime(item.updatedAt),
         texts: listTexts(item, formatDateTime),
         photos: localKeys.filter((key) => key.endsWith('.jpg')).map((storageKey) => ({ storageKey })),
