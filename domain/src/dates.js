@@ -1,8 +1,8 @@
-import { TZDate } from '@date-fns/tz';
+import { TZDate, tzOffset } from '@date-fns/tz';
 import { addDays } from 'date-fns/addDays';
+import { addMinutes } from 'date-fns/addMinutes';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { formatISO } from 'date-fns/formatISO';
-import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
 
 /** Returns the calendar day of a Date as `YYYY-MM-DD`, in that Date's own zone. */
@@ -10,9 +10,14 @@ export function formatIsoDate(date) {
     return formatISO(date, { representation: 'date' });
 }
 
+function formatWallClock(instant, timeZone) {
+    const date = new Date(instant);
+    return addMinutes(date, tzOffset(timeZone, date)).toISOString();
+}
+
 /** Returns the `YYYY-MM-DD` day on which `instant` falls in `timeZone`. */
 export function getLocalDate(instant, timeZone) {
-    return formatIsoDate(new TZDate(new Date(instant), timeZone));
+    return formatWallClock(instant, timeZone).slice(0, 10);
 }
 
 export function addDaysToDate(isoDate, dayCount) {
@@ -25,7 +30,7 @@ export function countDaysBetween(fromIsoDate, toIsoDate) {
 
 /** Returns the `HH:mm` time of `instant` in `timeZone`. */
 export function getLocalTime(instant, timeZone) {
-    return lightFormat(new TZDate(new Date(instant), timeZone), 'HH:mm');
+    return formatWallClock(instant, timeZone).slice(11, 16);
 }
 
 /** Returns the UTC timestamp of an `HH:mm` time on a `YYYY-MM-DD` day in `timeZone`. */

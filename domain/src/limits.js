@@ -20,3 +20,4 @@ export const MAX_FUTURE_START_MS = 5 * 60_000;
 export const MAX_REQUEST_SPAN_MS = 24 * 3_600_000;
 export const MAX_FIELD_COUNT = 100;
 export const MAX_OPTION_COUNT = 50;
+export const MAX_TIMESHEET_ENTRIES = 50_000;

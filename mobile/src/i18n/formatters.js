@@ -49,6 +49,23 @@ export function createFormatters({ t, language, timeZone, getNow }) {
         return t(minutes === 0 ? 'common.duration.hours' : 'common.duration.hoursMinutes', { hours, minutes });
     }
 
+    /** "8:45". */
+    function formatHoursMinutes(minuteCount) {
+        return `${Math.floor(minuteCount / 60)}:${String(minuteCount % 60).padStart(2, '0')}`;
+    }
+
+    /** "Week 1 · 4 Jan – 10 Jan" for a week, and "January 2027" for a month. */
+    function formatPeriod({ from, to, weekNumber }) {
+        if (!weekNumber) {
+            return applyPattern(parseISO(from), 'monthYear');
+        }
+        return t('common.period.week', {
+            weekNumber,
+            from: applyPattern(parseISO(from), 'dayMonth'),
+            to: formatDate(to),
+        });
+    }
+
     /** "07:00 – 15:30". */
     function formatTimeRange(start, end) {
         return `${formatTime(start)} – ${formatTime(end)}`;
@@ -63,6 +80,8 @@ export function createFormatters({ t, language, timeZone, getNow }) {
 
     return {
         formatDuration,
+        formatHoursMinutes,
+        formatPeriod,
         formatTimeRange,
         formatFileSize,
         getToday,

@@ -34,11 +34,13 @@ export function createLocalizer({ catalogs, locale, timeZone }) {
     const dateFormat = new Intl.DateTimeFormat(formatLocale, { dateStyle: 'medium', timeZone: 'UTC' });
     const dateTimeFormat = new Intl.DateTimeFormat(formatLocale, { dateStyle: 'medium', timeStyle: 'short', timeZone });
     const numberFormat = new Intl.NumberFormat(formatLocale, { useGrouping: false, maximumFractionDigits: 10 });
+    const fixedFormat = new Intl.NumberFormat(formatLocale, { minimumFractionDigits: 2, maximumFractionDigits: 2 });
     return {
         locale,
         t,
         formatDate: (isoDate) => dateFormat.format(new Date(isoDate)),
         formatDateTime: (instant) => dateTimeFormat.format(new Date(instant)),
         formatNumber: (number) => numberFormat.format(number),
+        formatFixedNumber: (number) => fixedFormat.format(number),
     };
 }

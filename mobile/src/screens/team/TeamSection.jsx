@@ -1,3 +1,78 @@
-export function TeamSection() {
-    return null;
+import { getMonth, getWeek } from '@chalkline/domain/periods';
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Card } from '../../components/Card';
+import { EmptyState } from '../../components/EmptyState';
+import { LEAD_CARD_OVERLAP } from '../../components/Header';
+import { Pill } from '../../components/Pill';
+import { PillRow } from '../../components/PillRow';
+import { RecordList } from '../../components/RecordList';
+import { Screen } from '../../components/Screen';
+import { spacing } from '../../constants/theme';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useTeamHours } from '../../hooks/useTeamHours';
+import { PeriodStepper } from '../time/PeriodStepper';
+import { TeamMemberCard } from './TeamMemberCard';
+
+const PERIOD_GETTERS = { week: getWeek, month: getMonth };
+
+export function TeamSection({ renderHeader }) {
+    const { t } = useTranslation();
+    const navigation = useNavigation();
+    const { getToday } = useFormatters();
+    const [unit, setUnit] = useState('week');
+    const [date, setDate] = useState(getToday);
+    const period = PERIOD_GETTERS[unit](date);
+    const query = useTeamHours(period);
+    const members = query.data ?? [];
+    const totalMinutes = members.reduce((sum, { totals }) => sum + totals.workMinutes, 0);
+
+    const header = (
+        <>
+            <Card lead style={styles.card}>
+                <PeriodStepper period={period} totalMinutes={totalMinutes} onChange={setDate} />
+                <AppText variant="caption" secondary centered>
+                    {t('team.clockedIn', { count: members.filter(({ openEntry }) => openEntry).length })}
+                </AppText>
+            </Card>
+            <View style={styles.toolbar}>
+                <PillRow wrap>
+                    {Object.keys(PERIOD_GETTERS).map((name) => (
+                        <Pill
+                            key={name}
+                            label={t(`team.units.${name}`)}
+                            isSelected={name === unit}
+                            onPress={() => setUnit(name)}
+                        />
+                    ))}
+                </PillRow>
+                <Pill
+                    icon="share"
+                    label={t('team.timesheet.title')}
+                    onPress={() => navigation.navigate('Timesheet', { from: period.from, to: period.to })}
+                />
+            </View>
+        </>
+    );
+
+    return (
+        <Screen>
+            {renderHeader({ overlap: LEAD_CARD_OVERLAP })}
+            <RecordList
+                overlapsHeader
+                query={query}
+                header={header}
+                renderItem={(member) => <TeamMemberCard member={member} date={date} />}
+                emptyState={<EmptyState icon="users" title={t('team.empty.title')} message={t('team.empty.message')} />}
+            />
+        </Screen>
+    );
 }
+
+const styles = StyleSheet.create({
+    card: { gap: spacing.xs },
+    toolbar: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', gap: spacing.sm },
+});

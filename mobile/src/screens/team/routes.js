@@ -1,1 +1,3 @@
-export const teamRoutes = [];
+import { TimesheetScreen } from './TimesheetScreen';
+
+export const teamRoutes = [{ name: 'Timesheet', component: TimesheetScreen }];
