@@ -1,4 +1,5 @@
 import { downloadMedia } from '../api/files';
+import { createEmitter } from '../utils/emitter';
 import { listEvictableMedia, listMissingOfflineMedia } from './queries/media';
 import { getLocalFileName, isLocalKey, sanitizeExtension } from './unsentMedia';
 
@@ -32,17 +33,25 @@ export function createMediaCache({ files, clock }, { userId, database, transfers
         return path;
     }
 
-    /** Concurrent calls for one file share its download. */
+    function startDownload(media, path) {
+        const progress = createEmitter();
+        const promise = downloadMedia(transfers, { ...media, path, onProgress: progress.emit })
+            .then(() => registerFile(media, path))
+            .finally(() => pendingDownloads.delete(path));
+        return { promise, progress };
+    }
+
+    /** Concurrent calls for one file share its download and its progress. */
     function downloadFile(media) {
         const path = getCachePath(media);
         if (!pendingDownloads.has(path)) {
-            const download = downloadMedia(transfers, { ...media, path }).then(() => registerFile(media, path));
-            pendingDownloads.set(
-                path,
-                download.finally(() => pendingDownloads.delete(path)),
-            );
+            pendingDownloads.set(path, startDownload(media, path));
         }
-        return pendingDownloads.get(path);
+        const { promise, progress } = pendingDownloads.get(path);
+        if (media.onProgress) {
+            progress.subscribe(media.onProgress);
+        }
+        return promise;
     }
 
     /** Returns the path of the variant, or of a larger one, if it is on this phone. */
