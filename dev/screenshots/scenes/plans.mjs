@@ -13,6 +13,13 @@ function tapPlan(app) {
     return app.page.mouse.click(width * 0.5, height * 0.5);
 }
 
+async function panPlan({ page }) {
+    await page.mouse.move(40, 300);
+    await page.mouse.down();
+    await page.mouse.move(140, 300, { steps: 10 });
+    await page.mouse.up();
+}
+
 async function saveDefect(app, title) {
     await app.pressControl(app.t('photos.addPhoto'));
     await app.pressControl(app.t('photos.camera.shutter'));
@@ -35,6 +42,7 @@ defineScene('pins on a plan', async (app) => {
     await app.pressControl(new RegExp(app.t('plans.cluster', { count: 0 }).replace('0', '\\d')));
     await app.capture('plan-zoomed');
     await app.pressControl(/Crack in plaster ·/);
+    await panPlan(app);
     await app.capture('plan-card');
     await app.pressControl('Crack in plaster');
     await app.capture('plan-excerpt');

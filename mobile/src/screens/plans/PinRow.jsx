@@ -38,9 +38,7 @@ export function PinRow({ control, project, defaultPlanId }) {
         );
     }
     if (!plans?.length) {
-        return (
-            <ListRow icon="map" isPlaceholder title={t('plans.pin.title')} subtitle={plans && t('plans.empty.title')} />
-        );
+        return <ListRow icon="map" isPlaceholder title={t('plans.pin.title')} />;
     }
     return (
         <>
