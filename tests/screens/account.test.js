@@ -5,6 +5,8 @@ import { waitFor } from '@testing-library/react-native';
 import { expectNoText, expectText, fillField, launchApp, pressControl, restartApp } from '../support/app';
 import { server } from '../support/server';
 
+jest.mock('@gorhom/bottom-sheet', () => require('@gorhom/bottom-sheet/mock'));
+
 const NEW_PASSWORD = 'a brand new password';
 
 async function launchAtMore(user) {

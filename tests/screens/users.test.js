@@ -5,6 +5,8 @@ import { screen } from '@testing-library/react-native';
 import { expectNoText, expectText, fillField, launchApp, openDeepLink, pressControl } from '../support/app';
 import { server } from '../support/server';
 
+jest.mock('@gorhom/bottom-sheet', () => require('@gorhom/bottom-sheet/mock'));
+
 const SIGN_IN_CODE = /[A-Z2-9]{4}-[A-Z2-9]{4}-[A-Z2-9]{4}$/m;
 
 async function launchAtPath(user, path) {
@@ -154,6 +156,17 @@ describe('a user', () => {
 
         const [signInCode] = (await screen.findByText(SIGN_IN_CODE)).children;
         expect(await activateUser(server, worker.email, signInCode)).toMatchObject({ id: worker.id });
+    });
+
+    test('receives the shared code in their own language', async () => {
+        const { admin, worker } = await createSite(server);
+        await worker.request('patch', '/me').send({ locale: 'de' }).expect(200);
+        const phone = await launchAtPath(admin, `users/${worker.id}`);
+        await pressControl('New sign-in code');
+
+        await pressControl('Share code');
+
+        expect(phone.deviceState.getState().sharedItems[0].text).toMatch(/^Hallo Willi Worker/);
     });
 
     test('who is the last admin cannot be disabled', async () => {

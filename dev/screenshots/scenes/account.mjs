@@ -22,7 +22,7 @@ defineScene('devices', async (app) => {
     await app.pressText(app.t('account.devices.title'));
     await app.expectText(app.t('account.devices.hint'));
     await app.capture('account-devices');
-    await app.pressControl(app.t('account.devices.signOut', { name: app.t('account.devices.unnamed') }));
+    await app.pressControl(app.t('account.devices.signOut', { name: 'Galaxy XCover 7' }));
     await app.capture('account-devices-sign-out');
     await app.setOffline(true);
     await app.openPath('/devices');

@@ -12,9 +12,10 @@ import { useOrganization } from '../../hooks/useWorkspace';
 
 /** Shows a new sign-in code. Children are further buttons. */
 export function SignInCodeSheet({ user, signInCode, onClose, children }) {
-    const { t } = useTranslation();
+    const { t, i18n } = useTranslation();
     const shareText = useAction(useServices().sharing.shareText);
     const message = t('users.code.shareText', {
+        lng: user.locale ?? i18n.language,
         name: user.displayName,
         organization: useOrganization().name,
         identifier: getIdentifier(user),
