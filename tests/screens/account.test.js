@@ -2,7 +2,7 @@ import { TEST_PASSWORD } from '@chalkline/server/test/support/apiUser';
 import { createAdmin, createSite } from '@chalkline/server/test/support/fixtures';
 import { postLogin, signInOnDevice } from '@chalkline/server/test/users/requests';
 import { waitFor } from '@testing-library/react-native';
-import { expectNoText, expectText, fillField, launchApp, pressControl, restartApp } from '../support/app';
+import { expectNoText, expectText, fillField, launchApp, openDeepLink, pressControl, restartApp } from '../support/app';
 import { server } from '../support/server';
 
 jest.mock('@gorhom/bottom-sheet', () => require('@gorhom/bottom-sheet/mock'));
@@ -59,6 +59,16 @@ describe('the profile', () => {
 
         await expectText('Ada Lovelace');
         expect((await admin.getJson('/me')).user.displayName).toBe('Ada Lovelace');
+    });
+
+    test('shows "Deletion requested" while a request is open', async () => {
+        const { worker } = await createSite(server);
+        await worker.request('post', '/me/deletion-request').expect(200);
+        await launchApp(worker);
+
+        await openDeepLink('profile');
+
+        await expectText('Deletion requested');
     });
 
     test('saves the language on the server', async () => {

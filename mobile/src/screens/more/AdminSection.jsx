@@ -1,4 +1,3 @@
-import { isAnonymized } from '@chalkline/domain/users';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../components/ListRow';
@@ -10,7 +9,7 @@ export function AdminSection() {
     const { t } = useTranslation();
     const navigation = useNavigation();
     const { data: users = [] } = useUsers();
-    const requestCount = users.filter((user) => user.deletionRequestedAt && !isAnonymized(user)).length;
+    const requestCount = users.filter((user) => user.deletionRequestedAt).length;
     return (
         <>
             <SectionHeader title={t('account.more.office')} />

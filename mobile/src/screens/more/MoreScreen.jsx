@@ -40,7 +40,12 @@ export function MoreScreen({ navigation }) {
                     />
                     <ListRow
                         icon="trash-2"
-                        title={t('account.more.requestDeletion')}
+                        tone={user.deletionRequestedAt ? 'amber' : 'blue'}
+                        title={
+                            user.deletionRequestedAt
+                                ? t('account.more.viewDeletion')
+                                : t('account.more.requestDeletion')
+                        }
                         onPress={() => navigation.navigate('DataDeletion')}
                     />
                     <ListRow
