@@ -50,6 +50,6 @@ const styles = StyleSheet.create({
         borderRadius: radii.card,
         backgroundColor: colors.tint,
     },
-    code: { fontSize: 28, letterSpacing: 1 },
+    code: { fontSize: 24, letterSpacing: 1 },
     buttons: { gap: spacing.sm },
 });

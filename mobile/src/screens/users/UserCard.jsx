@@ -2,6 +2,7 @@ import { getIdentifier } from '@chalkline/domain/users';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { AppText } from '../../components/AppText';
 import { Avatar } from '../../components/Avatar';
 import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
@@ -15,12 +16,10 @@ export function UserCard({ user }) {
     const navigation = useNavigation();
     return (
         <Card style={styles.card} onPress={() => navigation.navigate('UserDetail', { userId: user.id })}>
-            <ListRow
-                leading={<Avatar user={user} />}
-                title={user.displayName}
-                subtitle={joinDetails([t(`common.roles.${user.role}`), getIdentifier(user)])}
-                trailing={<Icon name="chevron-right" />}
-            >
+            <ListRow leading={<Avatar user={user} />} title={user.displayName} trailing={<Icon name="chevron-right" />}>
+                <AppText variant="caption" secondary numberOfLines={1}>
+                    {joinDetails([t(`common.roles.${user.role}`), getIdentifier(user)])}
+                </AppText>
                 <UserStatusChips user={user} />
             </ListRow>
         </Card>

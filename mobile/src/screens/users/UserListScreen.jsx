@@ -29,21 +29,23 @@ function UserList({ query }) {
     // Searching thousands of users must not delay the typed text.
     const deferredFilter = useDeferredValue(filter);
     const matches = useMemo(() => filterUsers(users, deferredFilter), [users, deferredFilter]);
-    const showsOnlyUser = users.length === 1 && matches.length === 1;
+    const hasOtherUsers = users.length > 1;
 
     const listHeader = (
         <>
             <ConnectionNotice />
-            <PillRow>
-                {Object.keys(USER_FILTERS).map((filterName) => (
-                    <Pill
-                        key={filterName}
-                        label={t(`users.filters.${filterName}`)}
-                        isSelected={filterName === filter.filterName}
-                        onPress={() => setFilter({ ...filter, filterName })}
-                    />
-                ))}
-            </PillRow>
+            {hasOtherUsers && (
+                <PillRow>
+                    {Object.keys(USER_FILTERS).map((filterName) => (
+                        <Pill
+                            key={filterName}
+                            label={t(`users.filters.${filterName}`)}
+                            isSelected={filterName === filter.filterName}
+                            onPress={() => setFilter({ ...filter, filterName })}
+                        />
+                    ))}
+                </PillRow>
+            )}
         </>
     );
 
@@ -62,11 +64,13 @@ function UserList({ query }) {
                     />
                 }
             >
-                <SearchField
-                    placeholder={t('users.search')}
-                    value={filter.searchText}
-                    onChangeText={(searchText) => setFilter({ ...filter, searchText })}
-                />
+                {hasOtherUsers && (
+                    <SearchField
+                        placeholder={t('users.search')}
+                        value={filter.searchText}
+                        onChangeText={(searchText) => setFilter({ ...filter, searchText })}
+                    />
+                )}
             </Header>
             <RecordList
                 query={query}
@@ -76,16 +80,18 @@ function UserList({ query }) {
                 renderItem={(user) => <UserCard user={user} />}
                 emptyState={<NoResults onReset={() => setFilter(DEFAULT_FILTER)} />}
                 ListFooterComponent={
-                    showsOnlyUser ? (
+                    hasOtherUsers ? null : (
                         <EmptyState icon="users" title={t('users.empty.title')} message={t('users.empty.message')} />
-                    ) : null
+                    )
                 }
             />
-            <FloatingButton
-                icon="user-plus"
-                label={t('users.new.title')}
-                onPress={() => navigation.navigate('NewUser')}
-            />
+            {matches.length > 0 && (
+                <FloatingButton
+                    icon="user-plus"
+                    label={t('users.new.title')}
+                    onPress={() => navigation.navigate('NewUser')}
+                />
+            )}
         </Screen>
     );
 }
