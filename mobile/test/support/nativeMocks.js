@@ -4,6 +4,11 @@ jest.mock('@react-native-async-storage/async-storage', () =>
     require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
 jest.mock('@react-native-community/netinfo', () => require('@react-native-community/netinfo/jest/netinfo-mock'));
+jest.mock('@react-native-community/datetimepicker', () => ({
+    __esModule: true,
+    default: 'NativeDateTimePicker',
+    DateTimePickerAndroid: { open: jest.fn(), dismiss: jest.fn() },
+}));
 
 // Jest has no layout, and FlashList renders no row without a size.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
