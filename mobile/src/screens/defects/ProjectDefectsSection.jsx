@@ -19,6 +19,8 @@ export function ProjectDefectsSection({ project, renderHeader }) {
     const query = useProjectDefects(project.id, filter);
     const { data: counts = {} } = useDefectCounts(project.id);
     const hasDefects = Object.values(counts).some((count) => count > 0);
+    // On a small phone, the floating button would cover the text of NoResults.
+    const hasNoResults = hasDefects && query.data?.length === 0;
 
     const filterControls = (
         <>
@@ -51,11 +53,13 @@ export function ProjectDefectsSection({ project, renderHeader }) {
                 )
             }
             floatingButton={
-                <FloatingButton
-                    icon="camera"
-                    label={t('defectForm.new')}
-                    onPress={() => navigation.navigate('NewDefect', { projectId: project.id })}
-                />
+                !hasNoResults && (
+                    <FloatingButton
+                        icon="camera"
+                        label={t('defectForm.new')}
+                        onPress={() => navigation.navigate('NewDefect', { projectId: project.id })}
+                    />
+                )
             }
         />
     );
