@@ -4,9 +4,6 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { expectNoText, expectText, fillField, launchApp, openProject, pressControl } from '../support/app';
 import { server } from '../support/server';
 
-// Under Jest, the sheet's worklets read every export of react-native, including native modules without a mock.
-jest.mock('@gorhom/bottom-sheet', () => require('@gorhom/bottom-sheet/mock'));
-
 const OPEN_TITLE = 'Cracked wall tiles';
 const REPAIRED_TITLE = 'Leaking pipe';
 
