@@ -5,8 +5,6 @@ import { waitFor } from '@testing-library/react-native';
 import { expectNoText, expectText, fillField, launchApp, openDeepLink, pressControl, restartApp } from '../support/app';
 import { server } from '../support/server';
 
-jest.mock('@gorhom/bottom-sheet', () => require('@gorhom/bottom-sheet/mock'));
-
 const NEW_PASSWORD = 'a brand new password';
 
 async function launchAtMore(user) {

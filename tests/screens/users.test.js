@@ -5,8 +5,6 @@ import { screen } from '@testing-library/react-native';
 import { expectNoText, expectText, fillField, launchApp, openDeepLink, pressControl } from '../support/app';
 import { server } from '../support/server';
 
-jest.mock('@gorhom/bottom-sheet', () => require('@gorhom/bottom-sheet/mock'));
-
 const SIGN_IN_CODE = /[A-Z2-9]{4}-[A-Z2-9]{4}-[A-Z2-9]{4}$/m;
 
 async function launchAtPath(user, path) {
