@@ -9,7 +9,7 @@ const ARROW_HEAD_ANGLE = Math.PI / 6;
 const CHARACTER_WIDTH = 0.62;
 const DESCENDER_HEIGHT = 0.3;
 // The outline keeps text readable on any surface. Its width is a fraction of the font size.
-const TEXT_OUTLINE_WIDTH = 0.14;
+const TEXT_OUTLINE_WIDTH = 0.16;
 const TEXT_OUTLINE_COLOR = '#1E293B';
 
 function formatPoint([x, y]) {
