@@ -20,8 +20,6 @@ import {
     waitForDefects,
 } from './formSteps';
 
-jest.mock('@gorhom/bottom-sheet', () => require('@gorhom/bottom-sheet/mock'));
-
 describe('Save and next', () => {
     test('a repeat defect takes 4 taps and no typing', async () => {
         const { lead } = await openNewDefect();

@@ -5,8 +5,6 @@ import { expectNoText, expectText, pressControl, restartApp, takePhotos } from '
 import { demoPhotoUris } from '../../support/testMedia';
 import { fillRequiredFields, listQueuedWrites, openNewDefect, TITLE, waitForDefects } from './formSteps';
 
-jest.mock('@gorhom/bottom-sheet', () => require('@gorhom/bottom-sheet/mock'));
-
 const findPhoto = (name) => screen.findByRole('button', { name });
 
 /** Restarts the app into the NewDefect route with `params`, as another screen would open it. */

@@ -7,8 +7,6 @@ import { expectNoText, expectText, fillField, launchApp, openDeepLink, pressCont
 import { server } from '../../support/server';
 import { failNextOutboxWrite, fillRequiredFields, openNewDefect, waitForDefects } from './formSteps';
 
-jest.mock('@gorhom/bottom-sheet', () => require('@gorhom/bottom-sheet/mock'));
-
 const TOP_LEFT = [0, 0];
 const BOTTOM_RIGHT = [1, 1];
 const DIAGONAL_ARROW = { type: 'arrow', color: 'red', points: [TOP_LEFT, BOTTOM_RIGHT] };
