@@ -22,6 +22,10 @@ function joinOverlappingBreaks(sortedBreaks) {
     return joinedBreaks;
 }
 
+export function findRunningBreak(breaks) {
+    return breaks.find(({ endsAt }) => endsAt === null) ?? null;
+}
+
 /** Adds `newBreaks`, and ends a running break. A recorded break is never shortened or removed. */
 export function mergeBreaks(recordedBreaks, newBreaks) {
     const endedBreaks = recordedBreaks.filter(({ endsAt }) => endsAt !== null);

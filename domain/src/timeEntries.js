@@ -5,6 +5,8 @@ import { checkLocation } from './geofence.js';
 import { MAX_BREAK_COUNT, MAX_FUTURE_START_MS } from './limits.js';
 import { idSchema, parseInput, timestampSchema } from './validation.js';
 
+const MAX_OPEN_DURATION_MS = 16 * 3_600_000;
+
 const latitudeSchema = z.number().min(-90).max(90).nullable().default(null);
 const longitudeSchema = z.number().min(-180).max(180).nullable().default(null);
 
@@ -43,6 +45,19 @@ export const TIME_ENTRY_DEFAULTS = {
 
 export function isInFuture(instant, now) {
     return new Date(instant) - new Date(now) > MAX_FUTURE_START_MS;
+}
+
+/** An entry that has been open for over 16 h most likely lacks its clock-out. */
+export function isClockOutOverdue(entry, now) {
+    return entry.clockOut === null && new Date(now) - new Date(entry.clockIn) > MAX_OPEN_DURATION_MS;
+}
+
+/** Returns the error code of a `clockOut` that the user enters afterwards, or null. */
+export function findClockOutErrorCode(entry, clockOut, now) {
+    if (clockOut <= entry.clockIn) {
+        return 'end_before_start';
+    }
+    return new Date(clockOut) > new Date(now) ? 'in_future' : null;
 }
 
 /** Returns the entry that the `clockInSchema` `values` open, or throws the refusal. */

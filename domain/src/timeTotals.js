@@ -1,4 +1,5 @@
 import { clipBreaks } from './breaks.js';
+import { addDaysToDate, getLocalDate } from './dates.js';
 
 const MINUTE_MS = 60_000;
 
@@ -24,4 +25,26 @@ export function sumEntries(entries, now) {
             .filter((entry) => entry.kind === kind)
             .reduce((sum, entry) => sum + getEntryDurations(entry, now).netMinutes, 0);
     return { workMinutes: sumKind('work'), absenceMinutes: sumKind('absence') };
+}
+
+/** Returns `{ date, workMinutes, absenceMinutes, isRunning }` for each day of `week`. An entry counts on its first day. */
+export function listDailyTotals(entries, week, { now, timeZone }) {
+    return Array.from({ length: 7 }, (_, dayIndex) => {
+        const date = addDaysToDate(week.from, dayIndex);
+        const dayEntries = entries.filter(({ clockIn }) => getLocalDate(clockIn, timeZone) === date);
+        return {
+            date,
+            ...sumEntries(dayEntries, now),
+            isRunning: dayEntries.some(({ clockOut }) => clockOut === null),
+        };
+    });
+}
+
+/** Returns the whole seconds worked in the open `entry` until `now`. */
+export function countNetSeconds(entry, now) {
+    const breakMs = clipBreaks(entry.breaks, entry.clockIn, new Date(now).toISOString()).reduce(
+        (sum, { startsAt, endsAt }) => sum + (new Date(endsAt) - new Date(startsAt)),
+        0,
+    );
+    return Math.max(0, Math.floor((new Date(now) - new Date(entry.clockIn) - breakMs) / 1000));
 }

@@ -1,1 +1,3 @@
-export const clockRoutes = [];
+import { ClockScreen } from './ClockScreen';
+
+export const clockRoutes = [{ name: 'Clock', path: 'clock', component: ClockScreen }];

@@ -3,14 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { IconButton } from '../../components/IconButton';
-import { colors, spacing } from '../../constants/theme';
+import { colors, radii, spacing } from '../../constants/theme';
 import { useFormatters } from '../../hooks/useFormatters';
 
 /** Names a week or month above its total. `onChange` receives a day of the period before or after it. */
 export function PeriodStepper({ period, totalMinutes, onChange }) {
     const { t } = useTranslation();
     const { formatPeriod, formatDuration } = useFormatters();
-    const buttonProps = { color: colors.text, fill: colors.fill };
+    const buttonProps = { color: colors.text, fill: colors.fill, style: styles.button };
     return (
         <View style={styles.row}>
             <IconButton
@@ -39,5 +39,6 @@ export function PeriodStepper({ period, totalMinutes, onChange }) {
 
 const styles = StyleSheet.create({
     row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+    button: { borderRadius: radii.input },
     text: { flex: 1 },
 });

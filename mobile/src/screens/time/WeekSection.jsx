@@ -1,0 +1,66 @@
+import { getWeek } from '@chalkline/domain/periods';
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '../../components/EmptyState';
+import { LEAD_CARD_OVERLAP } from '../../components/Header';
+import { RecordList } from '../../components/RecordList';
+import { Screen } from '../../components/Screen';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useNowSelector } from '../../hooks/useNowSelector';
+import { useUserEntries } from '../../hooks/useTimeEntries';
+import { useCurrentUser } from '../../hooks/useWorkspace';
+import { EntryCard } from './EntryCard';
+import { WeekSummary } from './WeekSummary';
+
+function EmptyWeek({ isOwn, isCurrent, onShowCurrent }) {
+    const { t } = useTranslation();
+    const navigation = useNavigation();
+    const clockAction = isOwn && { icon: 'clock', label: t('clock.open'), onPress: () => navigation.navigate('Clock') };
+    const returnAction = { icon: 'calendar', label: t('time.week.showCurrent'), onPress: onShowCurrent };
+    return (
+        <EmptyState
+            icon="clock"
+            title={t('time.week.empty.title')}
+            message={isOwn ? t('time.week.empty.ownMessage') : t('time.week.empty.memberMessage')}
+            action={isCurrent ? clockAction : returnAction}
+        />
+    );
+}
+
+/** One user's entries by week. It calls `renderHeader(headerProps, week)`. */
+export function WeekSection({ userId, initialDate = null, renderHeader }) {
+    const today = useNowSelector(useFormatters().getToday);
+    const isOwn = useCurrentUser().id === userId;
+    // Null follows today, also when the tab stays mounted over a weekend.
+    const [date, setDate] = useState(initialDate);
+    const week = getWeek(date ?? today);
+    const query = useUserEntries(userId, week);
+
+    const isInCurrentWeek = (isoDate) => getWeek(isoDate).from === getWeek(today).from;
+
+    return (
+        <Screen>
+            {renderHeader({ overlap: LEAD_CARD_OVERLAP }, week)}
+            <RecordList
+                overlapsHeader
+                query={query}
+                header={
+                    <WeekSummary
+                        week={week}
+                        entries={query.data}
+                        onChange={(newDate) => setDate(isInCurrentWeek(newDate) ? null : newDate)}
+                    />
+                }
+                renderItem={(entry) => <EntryCard entry={entry} />}
+                emptyState={
+                    <EmptyWeek
+                        isOwn={isOwn}
+                        isCurrent={isInCurrentWeek(week.from)}
+                        onShowCurrent={() => setDate(null)}
+                    />
+                }
+            />
+        </Screen>
+    );
+}
