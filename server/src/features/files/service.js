@@ -6,18 +6,26 @@ import { writeAsActor } from '../auth/actor.js';
 import { listVisibleRecordsById } from '../records/service.js';
 import * as queries from './queries.js';
 
-export async function saveUpload(context, session, file) {
+/**
+ * Stores `file`, then records it and runs `writeRecords(transaction, actor, media)` in one transaction.
+ * Returns the result of `writeRecords`.
+ */
+export async function writeWithMedia(context, session, file, writeRecords) {
     const media = await storeMediaObject(context.mediaStore, session.orgId, file);
     try {
-        await writeAsActor(context, session, (transaction, actor) =>
-            queries.insertMediaObject(transaction, actor.id, media),
-        );
+        return await writeAsActor(context, session, async (transaction, actor) => {
+            await queries.insertMediaObject(transaction, actor.id, media);
+            return writeRecords(transaction, actor, media);
+        });
     } catch (error) {
         // Without a row, no later clean-up would find the bytes.
         await deleteMediaObject(context.mediaStore, session.orgId, media.storageKey);
         throw error;
     }
-    return media;
+}
+
+export function saveUpload(context, session, file) {
+    return writeWithMedia(context, session, file, (transaction, actor, media) => media);
 }
 
 async function canReadMedia(transaction, actor, media) {

@@ -6,10 +6,10 @@ import { ConflictError, ForbiddenError } from '@chalkline/domain/errors';
 import { canManagePlans } from '@chalkline/domain/permissions/plans';
 import { planNameSchema, planUploadSchema } from '@chalkline/domain/plans';
 import { parseInput } from '@chalkline/domain/validation';
-import { storeMediaObject } from '../../media/mediaObjects.js';
 import { queueSyncHint } from '../../realtime/events.js';
-import { getActorProject, readAsActor, writeAsActor } from '../auth/actor.js';
-import { insertMediaObject, insertMediaReferences } from '../files/queries.js';
+import { getActorProject, readAsActor } from '../auth/actor.js';
+import { insertMediaReferences } from '../files/queries.js';
+import { writeWithMedia } from '../files/service.js';
 import { acceptLatestChanges } from '../outbox/lastWriteWins.js';
 import { getVisibleRow } from '../records/queries.js';
 import { recordRemovals } from '../records/service.js';
@@ -32,11 +32,11 @@ async function getEditablePlan(transaction, actor, id) {
     return plan;
 }
 
-async function storePlanImage(mediaStore, orgId, bytes) {
+async function withTemporaryFile(bytes, processFile) {
     const file = { path: path.join(tmpdir(), randomUUID()), size: bytes.length };
     try {
         await writeFile(file.path, bytes, { mode: 0o600 });
-        return await storeMediaObject(mediaStore, orgId, file);
+        return await processFile(file);
     } finally {
         await rm(file.path, { force: true });
     }
@@ -47,23 +47,25 @@ export function authorizePlanUpload(context, session, projectId) {
     return readAsActor(context, session, (transaction, actor) => assertCanManagePlans(actor, projectId));
 }
 
+async function insertPlanWithMedia(transaction, actor, plan) {
+    assertCanManagePlans(actor, plan.projectId);
+    await insertMediaReferences(transaction, actor.id, {
+        collection: 'plans',
+        recordId: plan.id,
+        storageKeys: [plan.storageKey],
+    });
+    await queries.insertPlan(transaction, plan);
+    queueSyncHint(transaction, getPlanAudience(plan));
+    return getEditablePlan(transaction, actor, plan.id);
+}
+
 export async function createPlan(context, session, { projectId, filePath, fields }) {
     const { name, pageNumber } = parseInput(planUploadSchema, fields);
-    const media = await storePlanImage(context.mediaStore, session.orgId, await renderPlanImage(filePath, pageNumber));
-
-    return writeAsActor(context, session, async (transaction, actor) => {
-        assertCanManagePlans(actor, projectId);
-        const plan = { ...media, id: randomUUID(), projectId, name };
-        await insertMediaObject(transaction, actor.id, media);
-        await insertMediaReferences(transaction, actor.id, {
-            collection: 'plans',
-            recordId: plan.id,
-            storageKeys: [media.storageKey],
-        });
-        await queries.insertPlan(transaction, plan);
-        queueSyncHint(transaction, getPlanAudience(plan));
-        return getEditablePlan(transaction, actor, plan.id);
-    });
+    return withTemporaryFile(await renderPlanImage(filePath, pageNumber), (file) =>
+        writeWithMedia(context, session, file, (transaction, actor, media) =>
+            insertPlanWithMedia(transaction, actor, { ...media, id: randomUUID(), projectId, name }),
+        ),
+    );
 }
 
 export async function updatePlan(transaction, actor, write) {
