@@ -1,6 +1,16 @@
 import { LOGINS } from '../../demo/logins.mjs';
 import { defineScene } from '../scene.mjs';
 
+function scrollToHeading(app, key) {
+    return app.findText(new RegExp(`^${app.t(key)}$`)).evaluate((element) => {
+        let scroller = element.parentElement;
+        while (getComputedStyle(scroller).overflowY !== 'auto') {
+            scroller = scroller.parentElement;
+        }
+        scroller.scrollTop += element.getBoundingClientRect().top - scroller.getBoundingClientRect().top - 16;
+    });
+}
+
 defineScene('project list and overview', async (app) => {
     await app.signIn(LOGINS.admin);
     await app.pressControl(app.t('common.tabs.Projects'), 'tab');
@@ -10,10 +20,38 @@ defineScene('project list and overview', async (app) => {
     await app.pressControl(app.t('common.clearSearch'));
     await app.pressText('Hall 3');
     await app.capture('project-overview');
+    await scrollToHeading(app, 'projects.site');
+    await app.capture('project-overview-map');
+    await app.setDeviceState({ hasMapKey: false });
+    await app.capture('project-overview-no-map-key');
+    await scrollToHeading(app, 'projects.details');
+    await app.capture('project-overview-team');
+
     await app.pressControl(app.t('projects.edit'));
     await app.capture('project-edit');
     await app.pressControl(new RegExp(`^${app.t('projects.fields.members')}:`));
+    await app.pressControl('Marek Kowalski', 'checkbox');
     await app.capture('project-edit-members');
+    await app.pressControl(app.t('common.done'));
+    await scrollToHeading(app, 'projects.fields.coverPhoto');
+    await app.capture('project-edit-member-warning');
+    await app.fillField(app.t('projects.fields.lat'), '');
+    await app.setDeviceState({ locationAccess: 'denied' });
+    await app.pressControl(app.t('projects.form.useMyPosition'));
+    await app.expectText(app.t('errors.codes.location_denied'));
+    await scrollToHeading(app, 'projects.fields.lat');
+    await app.capture('project-edit-no-position');
+    await app.fillField(app.t('projects.fields.lat'), '54,3151° N, 10,1472° O');
+    await app.setDeviceState({ locationAccess: 'precise', hasMapKey: true });
+    await app.pressControl(app.t('projects.form.useMyPosition'));
+    await scrollToHeading(app, 'projects.site');
+    await app.capture('project-edit-position');
+    await app.pressControl(app.t('common.close'));
+    await app.pressControl(app.t('common.discard'));
+    await app.pressControl(app.t('common.back'));
+    await app.pressText('Tram depot extension');
+    await app.expectText(app.t('projects.map.noPosition'));
+    await app.capture('project-overview-no-position');
 });
 
 defineScene('no projects', async (app) => {

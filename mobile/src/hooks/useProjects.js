@@ -1,6 +1,7 @@
 import { excludeIds, hasFields, pickChangedFields } from '@chalkline/domain/changes';
 import { PROJECT_DEFAULTS } from '@chalkline/domain/projects';
-import { listProjects } from '../storage/queries/projects';
+import { countOpenDefectsByUser, listProjects } from '../storage/queries/projects';
+import { buildPhotoWrites } from './photoWrites';
 import { useRecord, useRecordQuery } from './useRecords';
 import { useUsers } from './useUsers';
 import { useWorkspace } from './useWorkspace';
@@ -25,33 +26,69 @@ export function useProjectMembers(project) {
     return users.filter((user) => user.active && memberIds.has(user.id));
 }
 
-export function useProjectWrites() {
-    const { saveWrites } = useWorkspace();
+export function useOpenDefectCountsByUser(projectId) {
+    return useRecordQuery({
+        name: 'openDefectCountsByUser',
+        collections: ['defects'],
+        read: countOpenDefectsByUser,
+        params: { projectId },
+    });
+}
 
-    function createProject({ id, ...values }) {
-        return saveWrites([
-            { op: 'create', collection: 'projects', docId: id, payload: { ...PROJECT_DEFAULTS, ...values } },
+// The cover is a write with an order of its own, so that no other change of the project waits for its upload.
+function buildCoverWrite(projectId, coverPhotoId) {
+    return {
+        op: 'update',
+        collection: 'projects',
+        docId: projectId,
+        payload: { coverPhotoId },
+        orderKey: `cover/${projectId}`,
+    };
+}
+
+function buildUpdateWrites(baseFields, fields) {
+    const { memberIds, ...payload } = pickChangedFields(baseFields, fields);
+    if (memberIds) {
+        payload.addMemberIds = excludeIds(memberIds, baseFields.memberIds);
+        payload.removeMemberIds = excludeIds(baseFields.memberIds, memberIds);
+    }
+    const localFields = memberIds && { memberIds };
+    return hasFields(payload) ? [{ op: 'update', collection: 'projects', docId: fields.id, payload, localFields }] : [];
+}
+
+/** Saves the values of the Project form, whose `coverPhotos` holds one photo or none. */
+export function useProjectWrites() {
+    const workspace = useWorkspace();
+    const { saveWrites } = workspace;
+
+    async function buildCoverWrites(projectId, photos, basePhotos = []) {
+        if (photos[0]?.id === basePhotos[0]?.id) {
+            return [];
+        }
+        const photoWrites = await buildPhotoWrites(workspace, projectId, photos);
+        return [...photoWrites, buildCoverWrite(projectId, photos[0]?.id ?? null)];
+    }
+
+    async function createProject({ id, coverPhotos, ...fields }) {
+        await saveWrites([
+            { op: 'create', collection: 'projects', docId: id, payload: { ...PROJECT_DEFAULTS, ...fields } },
+            ...(await buildCoverWrites(id, coverPhotos)),
         ]);
     }
 
-    async function updateProject(values, baseValues) {
-        const { memberIds, ...payload } = pickChangedFields(baseValues, values);
-        if (memberIds) {
-            payload.addMemberIds = excludeIds(memberIds, baseValues.memberIds);
-            payload.removeMemberIds = excludeIds(baseValues.memberIds, memberIds);
-        }
-        if (hasFields(payload)) {
-            await saveWrites([
-                {
-                    op: 'update',
-                    collection: 'projects',
-                    docId: values.id,
-                    payload,
-                    localFields: memberIds && { memberIds },
-                },
-            ]);
+    async function updateProject({ coverPhotos, ...fields }, baseValues) {
+        const writes = [
+            ...buildUpdateWrites(baseValues, fields),
+            ...(await buildCoverWrites(fields.id, coverPhotos, baseValues.coverPhotos)),
+        ];
+        if (writes.length > 0) {
+            await saveWrites(writes);
         }
     }
 
-    return { createProject, updateProject };
+    return {
+        createProject,
+        updateProject,
+        setCoverPhoto: (photo) => saveWrites([buildCoverWrite(photo.projectId, photo.id)]),
+    };
 }

@@ -1,3 +1,109 @@
-export function ProjectFilesSection() {
-    return null;
+import { useNavigation } from '@react-navigation/native';
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Banner } from '../../components/Banner';
+import { EmptyState } from '../../components/EmptyState';
+import { FLOATING_BUTTON_CLEARANCE } from '../../components/FloatingButton';
+import { IconButton } from '../../components/IconButton';
+import { NoResults } from '../../components/NoResults';
+import { RecordList } from '../../components/RecordList';
+import { Screen } from '../../components/Screen';
+import { SectionHeader } from '../../components/SectionHeader';
+import { spacing } from '../../constants/theme';
+import { useFileLayout, useHasFiles, useProjectFiles } from '../../hooks/useFileItems';
+import { useFailedFileChanges } from '../../hooks/useFileUpload';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useOrganization } from '../../hooks/useWorkspace';
+import { AddFileButton } from './AddFileButton';
+import { FileCard } from './FileCard';
+import { EMPTY_FILE_FILTER, FileFilters } from './FileFilters';
+import { FileGridRow } from './FileGridRow';
+import { buildFileRows, GRID_COLUMN_COUNT } from './fileRows';
+
+function FailedUploadsBanner({ projectId }) {
+    const { t } = useTranslation();
+    const { itemCount, retry } = useFailedFileChanges((item) => item.payload.projectId === projectId);
+    return (
+        itemCount > 0 && (
+            <Banner
+                message={t('files.notSent', { count: itemCount })}
+                actionLabel={t('common.retry')}
+                onAction={retry.run}
+            />
+        )
+    );
 }
+
+function FileRow({ row: { date, startsDay, fileItems }, isList }) {
+    const navigation = useNavigation();
+    const { formatRelativeDate } = useFormatters();
+    const openViewer = ({ id }) => navigation.navigate('FileViewer', { fileItemId: id });
+    return (
+        <View style={styles.row}>
+            {startsDay && (
+                <View style={styles.day}>
+                    <SectionHeader title={formatRelativeDate(date)} />
+                </View>
+            )}
+            {isList ? (
+                <FileCard fileItem={fileItems[0]} onPress={() => openViewer(fileItems[0])} />
+            ) : (
+                <FileGridRow fileItems={fileItems} onPressFile={openViewer} />
+            )}
+        </View>
+    );
+}
+
+export function ProjectFilesSection({ project, renderHeader }) {
+    const { t } = useTranslation();
+    const { timeZone } = useOrganization();
+    const [filter, setFilter] = useState(EMPTY_FILE_FILTER);
+    const { layout, setLayout } = useFileLayout();
+    const { data: hasFiles } = useHasFiles(project.id);
+    const query = useProjectFiles(project.id, filter);
+    const isList = layout === 'list';
+    const rows = useMemo(
+        () => buildFileRows(query.data ?? [], { columnCount: isList ? 1 : GRID_COLUMN_COUNT, timeZone }),
+        [query.data, isList, timeZone],
+    );
+
+    const layoutButton = isList ? (
+        <IconButton icon="grid" label={t('files.showGrid')} onPress={() => setLayout('grid')} />
+    ) : (
+        <IconButton icon="list" label={t('files.showList')} onPress={() => setLayout('list')} />
+    );
+    const listHeader = (
+        <>
+            <FailedUploadsBanner projectId={project.id} />
+            <FileFilters filter={filter} onChange={setFilter} />
+        </>
+    );
+
+    return (
+        <Screen>
+            {renderHeader(hasFiles && layoutButton)}
+            <RecordList
+                query={query}
+                items={rows}
+                header={hasFiles ? listHeader : null}
+                renderItem={(row) => <FileRow row={row} isList={isList} />}
+                ItemSeparatorComponent={null}
+                bottomClearance={FLOATING_BUTTON_CLEARANCE}
+                emptyState={
+                    hasFiles ? (
+                        <NoResults onReset={() => setFilter(EMPTY_FILE_FILTER)} />
+                    ) : (
+                        <EmptyState icon="folder" title={t('files.empty.title')} message={t('files.empty.message')} />
+                    )
+                }
+            />
+            <AddFileButton project={project} onAdd={() => setFilter(EMPTY_FILE_FILTER)} />
+        </Screen>
+    );
+}
+
+const styles = StyleSheet.create({
+    row: { gap: spacing.sm, paddingBottom: spacing.sm },
+    day: { paddingTop: spacing.xs },
+});

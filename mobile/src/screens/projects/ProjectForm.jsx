@@ -1,25 +1,24 @@
 import { PROJECT_STATUSES } from '@chalkline/domain/projects';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { BottomBar } from '../../components/BottomBar';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { CheckboxField } from '../../components/form/CheckboxField';
 import { ChoiceField } from '../../components/form/ChoiceField';
 import { DateField } from '../../components/form/DateField';
 import { FormContent } from '../../components/form/FormContent';
 import { LeaveGuard } from '../../components/form/LeaveGuard';
 import { TextField } from '../../components/form/TextField';
 import { Header } from '../../components/Header';
+import { PhotoField } from '../../components/photos/PhotoField';
 import { Screen } from '../../components/Screen';
 import { SectionHeader } from '../../components/SectionHeader';
-import { spacing } from '../../constants/theme';
 import { useAction } from '../../hooks/useAction';
 import { useDraftForm } from '../../hooks/useDraftForm';
 import { useProjects } from '../../hooks/useProjects';
 import { showSuccess } from '../../utils/feedback';
 import { projectFormSchema, toFormValues } from './projectFormValues';
+import { ProjectSiteFields } from './ProjectSiteFields';
 import { ProjectTeamFields } from './ProjectTeamFields';
 
 /** `onSave(values, baseValues)` queues the write. */
@@ -63,10 +62,19 @@ export function ProjectForm({ title, draft, project, onSave }) {
                         {...getFieldProps('status')}
                         options={PROJECT_STATUSES.map((value) => ({ value, label: t(`projects.status.${value}`) }))}
                     />
+                    <PhotoField
+                        control={form.control}
+                        name="coverPhotos"
+                        label={t('projects.fields.coverPhoto')}
+                        hint={t('projects.form.coverHint')}
+                        cameraTitle={t('projects.fields.coverPhoto')}
+                        maxCount={1}
+                        allowsMarkup={false}
+                    />
                 </Card>
                 <SectionHeader title={t('projects.team')} />
                 <Card>
-                    <ProjectTeamFields control={form.control} />
+                    <ProjectTeamFields control={form.control} baseValues={form.baseValues} />
                 </Card>
                 <SectionHeader title={t('projects.schedule')} />
                 <Card>
@@ -75,21 +83,7 @@ export function ProjectForm({ title, draft, project, onSave }) {
                 </Card>
                 <SectionHeader title={t('projects.site')} />
                 <Card>
-                    <TextField {...getFieldProps('address')} autoComplete="street-address" />
-                    <View style={styles.row}>
-                        <TextField
-                            {...getFieldProps('lat')}
-                            keyboardType="numbers-and-punctuation"
-                            style={styles.column}
-                        />
-                        <TextField
-                            {...getFieldProps('lng')}
-                            keyboardType="numbers-and-punctuation"
-                            style={styles.column}
-                        />
-                    </View>
-                    <TextField {...getFieldProps('geofenceRadiusM')} inputMode="numeric" />
-                    <CheckboxField {...getFieldProps('locationCheckRequired')} />
+                    <ProjectSiteFields form={form} getFieldProps={getFieldProps} />
                 </Card>
             </FormContent>
             <BottomBar>
@@ -99,8 +93,3 @@ export function ProjectForm({ title, draft, project, onSave }) {
         </Screen>
     );
 }
-
-const styles = StyleSheet.create({
-    row: { flexDirection: 'row', gap: spacing.md },
-    column: { flex: 1 },
-});

@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
@@ -11,7 +12,7 @@ import { joinDetails } from '../../utils/text';
 import { ProjectStatusChip } from './ProjectStatusChip';
 import { useProjectDates } from './useProjectDates';
 
-function SectionTab({ section, isSelected, onPress }) {
+function SectionTab({ section, isSelected, ...props }) {
     const { t } = useTranslation();
     const label = t(`projects.sections.${section.name}`);
     const color = isSelected ? colors.primary : colors.onDark;
@@ -20,8 +21,8 @@ function SectionTab({ section, isSelected, onPress }) {
             role="tab"
             aria-label={label}
             aria-selected={isSelected}
-            onPress={onPress}
             style={[styles.tab, isSelected && styles.selectedTab]}
+            {...props}
         >
             <Icon name={section.icon} size={18} color={color} />
             <AppText variant="tab" color={color}>
@@ -34,6 +35,13 @@ function SectionTab({ section, isSelected, onPress }) {
 export function ProjectHeader({ project, sections, selectedSection, onSelectSection, actions }) {
     const getUser = useUserLookup();
     const dates = useProjectDates(project);
+    const tabScrollerRef = useRef(null);
+
+    // The tabs overflow with large text, and each section mounts a header of its own.
+    function scrollToTab({ nativeEvent }) {
+        tabScrollerRef.current?.scrollTo({ x: Math.max(0, nativeEvent.layout.x - 2 * TOUCH_TARGET), animated: false });
+    }
+
     return (
         <Header title={project.name} subtitle={joinDetails([project.number, project.client])} actions={actions}>
             <View style={styles.facts}>
@@ -53,6 +61,7 @@ export function ProjectHeader({ project, sections, selectedSection, onSelectSect
                 </View>
             </View>
             <ScrollView
+                ref={tabScrollerRef}
                 horizontal
                 role="tablist"
                 showsHorizontalScrollIndicator={false}
@@ -65,6 +74,7 @@ export function ProjectHeader({ project, sections, selectedSection, onSelectSect
                         section={section}
                         isSelected={section === selectedSection}
                         onPress={() => onSelectSection(section)}
+                        onLayout={section === selectedSection ? scrollToTab : undefined}
                     />
                 ))}
             </ScrollView>
@@ -77,7 +87,7 @@ const styles = StyleSheet.create({
     spacedRow: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: spacing.md },
     wrappedRow: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 14 },
     tabScroller: { marginHorizontal: -spacing.gutter, marginBottom: -spacing.xs },
-    tabs: { flexGrow: 1, paddingHorizontal: 10 },
+    tabs: { flexGrow: 1, paddingHorizontal: spacing.sm },
     tab: {
         flexGrow: 1,
         minWidth: TOUCH_TARGET,
@@ -85,7 +95,7 @@ const styles = StyleSheet.create({
         alignItems: 'center',
         justifyContent: 'center',
         gap: 2,
-        paddingHorizontal: spacing.sm,
+        paddingHorizontal: spacing.xs,
         borderRadius: radii.button,
     },
     selectedTab: { backgroundColor: colors.card },

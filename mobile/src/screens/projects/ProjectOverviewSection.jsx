@@ -1,9 +1,7 @@
 import { canManageProjects } from '@chalkline/domain/permissions/projects';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Avatar } from '../../components/Avatar';
 import { Card } from '../../components/Card';
-import { Chip } from '../../components/Chip';
 import { IconButton } from '../../components/IconButton';
 import { ListRow } from '../../components/ListRow';
 import { RowGroup } from '../../components/RowGroup';
@@ -11,28 +9,41 @@ import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
 import { SectionHeader } from '../../components/SectionHeader';
 import { SyncBanner } from '../../components/SyncState';
-import { useProjectMembers } from '../../hooks/useProjects';
 import { useCurrentUser } from '../../hooks/useWorkspace';
+import { NextAppointment } from '../appointments/NextAppointment';
 import { DefectProgress } from './DefectProgress';
+import { ProjectSiteCard } from './ProjectSiteCard';
+import { ProjectTeam } from './ProjectTeam';
 import { useProjectDates } from './useProjectDates';
+
+function ProjectDetails({ project }) {
+    const { t } = useTranslation();
+    const rows = [
+        { icon: 'map-pin', title: project.address, subtitle: t('projects.fields.address') },
+        { icon: 'briefcase', title: project.client, subtitle: t('projects.fields.client') },
+        { icon: 'calendar', title: useProjectDates(project), subtitle: t('projects.schedule') },
+        { icon: 'hash', title: project.number, subtitle: t('projects.fields.number') },
+    ];
+    return (
+        <RowGroup>
+            {rows
+                .filter(({ title }) => title !== '')
+                .map((row) => (
+                    <ListRow key={row.icon} {...row} />
+                ))}
+        </RowGroup>
+    );
+}
 
 export function ProjectOverviewSection({ project, renderHeader }) {
     const { t } = useTranslation();
     const navigation = useNavigation();
-    const user = useCurrentUser();
-    const members = useProjectMembers(project);
-    const dates = useProjectDates(project);
-    const editButton = (
-        <IconButton
-            icon="edit-2"
-            label={t('projects.edit')}
-            onPress={() => navigation.navigate('EditProject', { projectId: project.id })}
-        />
-    );
+    const canEdit = canManageProjects(useCurrentUser());
+    const openEditor = () => navigation.navigate('EditProject', { projectId: project.id });
 
     return (
         <Screen>
-            {renderHeader(canManageProjects(user) && editButton)}
+            {renderHeader(canEdit && <IconButton icon="edit-2" label={t('projects.edit')} onPress={openEditor} />)}
             <ScrollContent>
                 <SyncBanner syncState={project.syncState} />
                 <Card>
@@ -43,31 +54,12 @@ export function ProjectOverviewSection({ project, renderHeader }) {
                     />
                     <DefectProgress projectId={project.id} />
                 </Card>
+                <NextAppointment project={project} />
+                <SectionHeader title={t('projects.site')} />
+                <ProjectSiteCard project={project} onEdit={canEdit ? openEditor : null} />
                 <SectionHeader title={t('projects.details')} />
-                <RowGroup>
-                    {project.client !== '' && (
-                        <ListRow icon="briefcase" title={project.client} subtitle={t('projects.fields.client')} />
-                    )}
-                    {project.address !== '' && (
-                        <ListRow icon="map-pin" title={project.address} subtitle={t('projects.fields.address')} />
-                    )}
-                    <ListRow icon="calendar" title={dates} subtitle={t('projects.schedule')} />
-                </RowGroup>
-                <SectionHeader title={t('projects.team')} />
-                <RowGroup>
-                    {members.map((member) => (
-                        <ListRow
-                            key={member.id}
-                            leading={<Avatar user={member} size={36} />}
-                            title={member.displayName}
-                            trailing={
-                                member.id === project.leadId && (
-                                    <Chip icon="star" tone="blue" label={t('common.roles.lead')} />
-                                )
-                            }
-                        />
-                    ))}
-                </RowGroup>
+                <ProjectDetails project={project} />
+                <ProjectTeam project={project} />
             </ScrollContent>
         </Screen>
     );

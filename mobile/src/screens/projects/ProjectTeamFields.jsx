@@ -1,12 +1,15 @@
+import { excludeIds } from '@chalkline/domain/changes';
 import { canLeadProjects } from '@chalkline/domain/permissions/roles';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Avatar } from '../../components/Avatar';
+import { Banner } from '../../components/Banner';
 import { FormField } from '../../components/form/FormField';
 import { MenuSheet } from '../../components/MenuSheet';
 import { PeopleSheet } from '../../components/PeopleSheet';
 import { SelectBox } from '../../components/SelectBox';
+import { useOpenDefectCountsByUser } from '../../hooks/useProjects';
 import { useUserLookup, useUsers } from '../../hooks/useUsers';
 import { summarizeNames } from '../../utils/text';
 
@@ -56,7 +59,25 @@ function MembersInput({ value, onChange, users }) {
     );
 }
 
-export function ProjectTeamFields({ control }) {
+function RemovalWarnings({ projectId, removedIds, onKeep }) {
+    const { t } = useTranslation();
+    const getUser = useUserLookup();
+    const { data: defectCounts = {} } = useOpenDefectCountsByUser(projectId);
+    return removedIds
+        .filter((id) => defectCounts[id] > 0)
+        .map((id) => (
+            <Banner
+                key={id}
+                tone="amber"
+                icon="alert-triangle"
+                message={t('projects.form.removedMember', { name: getUser(id).displayName, count: defectCounts[id] })}
+                actionLabel={t('projects.form.keepMember')}
+                onAction={() => onKeep(id)}
+            />
+        ));
+}
+
+export function ProjectTeamFields({ control, baseValues }) {
     const { t } = useTranslation();
     const leadId = useWatch({ control, name: 'leadId' });
     const users = useUsers().data?.filter((user) => user.active) ?? [];
@@ -66,7 +87,16 @@ export function ProjectTeamFields({ control }) {
                 {(field) => <LeadInput {...field} users={users} />}
             </FormField>
             <FormField control={control} name="memberIds" label={t('projects.fields.members')}>
-                {(field) => <MembersInput {...field} users={users.filter(({ id }) => id !== leadId)} />}
+                {(field) => (
+                    <>
+                        <MembersInput {...field} users={users.filter(({ id }) => id !== leadId)} />
+                        <RemovalWarnings
+                            projectId={baseValues.id}
+                            removedIds={excludeIds(baseValues.memberIds, [...field.value, leadId])}
+                            onKeep={(id) => field.onChange([...field.value, id])}
+                        />
+                    </>
+                )}
             </FormField>
         </>
     );

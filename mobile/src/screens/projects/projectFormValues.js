@@ -9,10 +9,16 @@ function mapNumberFields(getValue) {
     return Object.fromEntries(NUMBER_FIELDS.map((field) => [field, getValue(field)]));
 }
 
+const siteSchema = z.object(
+    mapNumberFields((field) => z.string().transform(parseDecimal).pipe(projectCreateSchema.shape[field])),
+);
+
 export const projectFormSchema = projectCreateSchema
+    .omit({ coverPhotoId: true })
     .extend({
         id: idSchema,
-        ...mapNumberFields((field) => z.string().transform(parseDecimal).pipe(projectCreateSchema.shape[field])),
+        coverPhotos: z.array(z.looseObject({ id: idSchema })).max(1),
+        ...siteSchema.shape,
     })
     .superRefine((project, context) => {
         for (const [field, code] of Object.entries(findProjectErrors(project))) {
@@ -21,7 +27,14 @@ export const projectFormSchema = projectCreateSchema
     })
     .transform((project) => ({ ...project, memberIds: [...new Set([...project.memberIds, project.leadId])] }));
 
-/** The form holds numbers as the text that is typed. */
+/** The form holds numbers as the text that is typed, and the cover as a list for its PhotoField. */
 export function toFormValues(project) {
-    return { ...project, ...mapNumberFields((field) => String(project[field] ?? '')) };
+    const coverPhotos = project.coverPhotoId ? [{ id: project.coverPhotoId }] : [];
+    return { ...project, coverPhotos, ...mapNumberFields((field) => String(project[field] ?? '')) };
+}
+
+/** Returns the typed `{ lat, lng, geofenceRadiusM }` as numbers, or null unless all are present and valid. */
+export function parseSite(values) {
+    const { data: site } = siteSchema.safeParse(values);
+    return site && site.lat !== null && site.lng !== null ? site : null;
 }
