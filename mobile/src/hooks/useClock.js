@@ -1,4 +1,5 @@
 import { ApiError } from '@chalkline/domain/errors';
+import { hasCoordinates } from '@chalkline/domain/geofence';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { getClockStore } from '../stores/clockStore';
@@ -29,6 +30,9 @@ function useEntryStart(saveEntry) {
     async function locateUser(project, attemptedAt) {
         if (!project.locationCheckRequired) {
             return { position: await findRecentPosition(), clockIn: attemptedAt };
+        }
+        if (!hasCoordinates(project)) {
+            return { errorCode: 'no_site_coordinates' };
         }
         // The permission dialog can stay open on the way to the site, so a checked entry starts at its fix.
         return { ...(await measurePosition()), clockIn: getTimestamp() };
