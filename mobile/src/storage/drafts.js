@@ -18,6 +18,10 @@ export function createDrafts(keyValueStorage, userId) {
     return {
         listStoredEntries,
 
+        async listDrafts(namePrefix) {
+            return (await listStoredEntries(namePrefix)).map(([, text]) => JSON.parse(text).value);
+        },
+
         async loadDraft(name) {
             return JSON.parse(await runInOrder(() => keyValueStorage.getItem(keyPrefix + name)))?.value ?? null;
         },

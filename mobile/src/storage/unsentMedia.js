@@ -26,10 +26,15 @@ export function createUnsentMedia({ files, photos, createId }, userId) {
         return `${directory}/${getLocalFileName(localKey)}`;
     }
 
+    function reserveLocalKey(extension) {
+        const localKey = `${LOCAL_KEY_PREFIX}${createId()}.${sanitizeExtension(extension)}`;
+        importedKeys.add(localKey);
+        return localKey;
+    }
+
     /** Copies the file at `uri` and returns its `{ storageKey, sizeBytes }`. */
     async function importFile(uri, extension) {
-        const storageKey = `${LOCAL_KEY_PREFIX}${createId()}.${sanitizeExtension(extension)}`;
-        importedKeys.add(storageKey);
+        const storageKey = reserveLocalKey(extension);
         await files.importFile(uri, getPath(storageKey));
         const sizeBytes = await files.getSize(getPath(storageKey));
         if (sizeBytes > MAX_FILE_BYTES) {
@@ -45,6 +50,13 @@ export function createUnsentMedia({ files, photos, createId }, userId) {
         return { ...(await importFile(jpegUri, 'jpg')), mimeType: 'image/jpeg', width, height };
     }
 
+    /** Writes base64 `content` to a file and returns its `{ storageKey }`. `importFile` cannot read a data: URI. */
+    async function importBase64(content, extension) {
+        const storageKey = reserveLocalKey(extension);
+        await files.writeFile(getPath(storageKey), content, 'base64');
+        return { storageKey };
+    }
+
     /** Deletes the files of earlier runs whose key does not occur in `referenceText`. */
     async function deleteUnreferencedFiles(referenceText) {
         const referencedKeys = new Set(referenceText.match(/local:[\w-]+\.\w+/g));
@@ -56,5 +68,5 @@ export function createUnsentMedia({ files, photos, createId }, userId) {
         }
     }
 
-    return { getPath, importFile, importPhoto, deleteUnreferencedFiles };
+    return { getPath, importFile, importPhoto, importBase64, deleteUnreferencedFiles };
 }

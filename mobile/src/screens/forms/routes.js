@@ -1,1 +1,3 @@
-export const formRoutes = [];
+import { FillFormScreen } from './FillFormScreen';
+
+export const formRoutes = [{ name: 'FillForm', component: FillFormScreen }];
