@@ -5,6 +5,7 @@ import { assertSessionActive } from '../features/auth/actor.js';
 import { toApiError } from '../http/errorHandler.js';
 import { startRequestLog } from '../http/requestLog.js';
 import { createHub } from './hub.js';
+import { createFrameReceiver } from './inbound.js';
 import { startEventListener } from './listener.js';
 
 const SOCKET_PATH = '/ws';
@@ -44,6 +45,7 @@ function startHeartbeat(socket) {
 export async function startRealtime(context, { httpServer, transport, databaseUrl }) {
     const { logger } = context;
     const hub = createHub(context);
+    const receiver = createFrameReceiver(context);
     const socketServer = new WebSocketServer({ noServer: true, maxPayload: MAX_FRAME_BYTES });
     const listener = await startEventListener({
         databaseUrl,
@@ -62,6 +64,7 @@ export async function startRealtime(context, { httpServer, transport, databaseUr
                 socket.on('error', (error) => logger.debug({ error }, 'Socket failed'));
                 startHeartbeat(socket);
                 hub.addConnection({ socket, session });
+                receiver.addConnection({ socket, session });
             });
         } catch (error) {
             const { status } = toApiError(error, logger);
@@ -76,6 +79,7 @@ export async function startRealtime(context, { httpServer, transport, databaseUr
         async stop() {
             socketServer.close();
             socketServer.clients.forEach((socket) => socket.terminate());
+            await receiver.waitForFrames();
             await listener.stop();
             await hub.waitForDeliveries();
         },
