@@ -1,8 +1,10 @@
+import { openSocketConnection } from './socketConnection';
+
 const RECONNECT_DELAYS_MS = [1000, 2000, 5000, 10_000, 30_000];
 
 /** Keeps `/ws` connected from `connect()` until `disconnect()`. */
 export function createSocket({ serverUrl, WebSocket, clock }, client, { onOpen, onFrame, onClose }) {
-    let socket = null;
+    let connection = null;
     let isEnabled = false;
     let failureCount = 0;
     let reconnectTimer;
@@ -18,39 +20,35 @@ export function createSocket({ serverUrl, WebSocket, clock }, client, { onOpen, 
         }
     }
 
-    function openSocket(accessToken) {
-        if (!isEnabled || socket) {
+    function openConnection(accessToken) {
+        if (!isEnabled || connection) {
             return;
         }
-        socket = new WebSocket(`${serverUrl.replace(/^http/, 'ws')}/ws?token=${accessToken}`);
-        socket.onopen = () => {
-            failureCount = 0;
-            onOpen();
-        };
-        socket.onmessage = (event) => onFrame(JSON.parse(event.data));
-        // A close event follows every error.
-        socket.onerror = () => {};
-        socket.onclose = (event) => {
-            socket = null;
-            onClose(event.code);
-            scheduleReconnect();
-        };
+        const url = `${serverUrl.replace(/^http/, 'ws')}/ws?token=${accessToken}`;
+        connection = openSocketConnection({ WebSocket, clock }, url, {
+            onFrame,
+            onOpen() {
+                failureCount = 0;
+                onOpen();
+            },
+            onClose(code) {
+                connection = null;
+                onClose(code);
+                scheduleReconnect();
+            },
+        });
     }
 
     function connect() {
         isEnabled = true;
-        client.getAccessToken().then(openSocket, scheduleReconnect);
+        client.getAccessToken().then(openConnection, scheduleReconnect);
     }
 
     function disconnect() {
         isEnabled = false;
         clock.clearTimeout(reconnectTimer);
-        if (socket) {
-            socket.onclose = null;
-            socket.close();
-            socket = null;
-        }
+        connection?.close();
     }
 
-    return { connect, disconnect };
+    return { connect, disconnect, sendMessage: async (payload) => connection?.sendMessage(payload) ?? null };
 }

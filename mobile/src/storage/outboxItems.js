@@ -88,11 +88,21 @@ export function includeDependents(items, rootItems) {
     return items.filter((item) => ids.has(item.id));
 }
 
+/** A read mark holds no work of the user, so it never shows as waiting or failed. */
+export function isReadMark({ collection, payload }) {
+    return collection === 'notifications' || (collection === 'channelStates' && 'lastReadAt' in payload);
+}
+
+// A channel state has no create: its first update creates it.
+function getEffectiveOperation({ collection, op }) {
+    return collection === 'channelStates' ? 'create' : op;
+}
+
 /** Folds one record's queued `items` into the state that reads apply over its synced data. */
 export function buildPendingState({ collection, docId }, items, findFailedItem) {
     // A refused create stays readable. A refused update or delete gives way to the server's state.
     const appliedItems = items.filter((item) => item.op === 'create' || item.state !== 'refused');
-    const hasOperation = (op) => appliedItems.some((item) => item.op === op);
+    const hasOperation = (op) => appliedItems.some((item) => getEffectiveOperation(item) === op);
     const syncState = items.some(findFailedItem) ? 'failed' : 'pending';
     return {
         collection,

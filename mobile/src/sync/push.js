@@ -1,6 +1,8 @@
 import { createResponseError, isRefusal } from '../api/errors';
 import { postOutboxItems } from '../api/sync';
+import { isReadMark } from '../storage/outboxItems';
 import { MAX_ITEM_BYTES, selectBatch } from './batches';
+import { sendOverSocket } from './socketDelivery';
 
 async function acknowledgeItems({ records, outbox, mediaCache }, answers) {
     if (answers.length === 0) {
@@ -37,6 +39,10 @@ async function handleItemError({ outbox, onRefusal }, item, error, countsAttempt
         await outbox.recordFailedAttempt([item], error);
         return true;
     }
+    if (isRefusal(error) && isReadMark(item)) {
+        await outbox.removeItems([item]);
+        return false;
+    }
     if (isRefusal(error)) {
         await outbox.markRefused(item, error);
         onRefusal({ item, error });
@@ -48,15 +54,13 @@ async function handleItemError({ outbox, onRefusal }, item, error, countsAttempt
     return true;
 }
 
-async function postBatch({ client, outbox }, batch, countsAttempt) {
+async function postBatch({ client, socket, outbox }, batch, countsAttempt) {
     if (batch[0].sizeBytes > MAX_ITEM_BYTES) {
         return [{ status: 413, error: { code: 'too_large', details: { maxBytes: MAX_ITEM_BYTES } } }];
     }
+    const bodies = batch.map(({ body }) => body);
     try {
-        return await postOutboxItems(
-            client,
-            batch.map(({ body }) => body),
-        );
+        return (await sendOverSocket(socket, bodies)) ?? (await postOutboxItems(client, bodies));
     } catch (error) {
         // A refusal of the whole request says nothing about any one item.
         if (countsAttempt() && !isRefusal(error)) {

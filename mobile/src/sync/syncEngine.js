@@ -24,7 +24,7 @@ export function createSyncEngine(services, context) {
     const uploadLoop = createRetryLoop(sendFiles, loopOptions);
     const downloadLoop = createRetryLoop(fetchFiles, loopOptions);
     const loops = [recordLoop, uploadLoop, downloadLoop];
-    // The socket only hints at changes. Records always arrive through a pull, so a gap in it loses nothing.
+    // Other users' records always arrive through a pull that the socket triggers, so a gap in it loses nothing.
     const socket = createSocket(services, client, {
         onOpen: runAllLoops,
         onFrame: (frame) => frame.type === 'sync:changed' && recordLoop.run(),
@@ -79,7 +79,9 @@ export function createSyncEngine(services, context) {
         syncStore.setState({ isSyncing: true });
         try {
             // A write that keeps failing must not stop the phone from receiving.
-            const pushError = await pushItems(context, createAttemptCheck(isDue)).catch((error) => error);
+            const pushError = await pushItems({ ...context, socket }, createAttemptCheck(isDue)).catch(
+                (error) => error,
+            );
             await pullChanges(context);
             await onPulled();
             syncStore.setState({ lastSyncAt: records.getPullState().completedAt, lastError: null });

@@ -1,3 +1,4 @@
+import { isReadMark } from '../storage/outboxItems';
 import { groupItemsBy } from '../utils/collections';
 
 function buildChange(outbox, id, items) {
@@ -6,11 +7,6 @@ function buildChange(outbox, id, items) {
     // An action queues what it needs first, so its last write is the one that the user knows.
     const mainItem = items.findLast((item) => item.groupId === groupId && item.op !== 'upload') ?? items[0];
     return { id, items, mainItem, error: failedItem?.lastError ?? null };
-}
-
-// Reading is not work that a user expects to see waiting.
-function isWaitingReadMark({ mainItem: { collection, payload }, error }) {
-    return !error && (collection === 'notifications' || Boolean(payload.lastReadAt));
 }
 
 /**
@@ -25,5 +21,5 @@ export function listUnsentChanges(outbox) {
     return [...groups]
         .filter(([, items]) => items.some((item) => item.state !== 'uploaded'))
         .map(([id, items]) => buildChange(outbox, id, items))
-        .filter((change) => !isWaitingReadMark(change));
+        .filter((change) => !isReadMark(change.mainItem));
 }
