@@ -40,6 +40,15 @@ export function parseMessage({ docId, payload }) {
     return message;
 }
 
+/** Stretches or shrinks a waveform to `count` levels, each the mean of those that it covers. */
+export function resampleLevels(levels, count) {
+    return Array.from({ length: count }, (_, index) => {
+        const start = Math.floor((index * levels.length) / count);
+        const end = Math.max(start + 1, Math.floor(((index + 1) * levels.length) / count));
+        return Math.round(levels.slice(start, end).reduce((sum, level) => sum + level, 0) / (end - start));
+    });
+}
+
 /** A channel has the id of its project, or of the organization. Returns null for the organization's channel. */
 export function getChannelProjectId(user, channelId) {
     return channelId === user.orgId ? null : channelId;

@@ -1,0 +1,30 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+import { AppText } from '../../components/AppText';
+import { colors, radii, spacing } from '../../constants/theme';
+import { formatClipTime } from './clipTime';
+import { Waveform } from './Waveform';
+
+/** The time and the last `barCount` levels of a recording store. Only this part renders with each sample. */
+export function RecordingMeter({ recording, barCount }) {
+    const { t } = useTranslation();
+    const { durationMs, levels } = useStore(recording);
+    const duration = formatClipTime(durationMs / 1000);
+    const recentLevels = Array.from({ length: barCount }, (_, index) => levels.at(index - barCount) ?? 0);
+    return (
+        <View accessible role="timer" aria-label={t('voice.recording', { duration })} style={styles.meter}>
+            <View style={styles.dot} />
+            <AppText variant="rowTitle" style={styles.time}>
+                {duration}
+            </AppText>
+            <Waveform levels={recentLevels} color={colors.action} />
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    meter: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+    dot: { width: 10, height: 10, borderRadius: radii.pill, backgroundColor: colors.badge },
+    time: { minWidth: 36 },
+});

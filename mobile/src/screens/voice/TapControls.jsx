@@ -1,0 +1,37 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { IconButton } from '../../components/IconButton';
+import { Touchable } from '../../components/Touchable';
+import { tones, TOUCH_TARGET } from '../../constants/theme';
+import { GradientIcon } from './GradientIcon';
+import { RecordingMeter } from './RecordingMeter';
+import { VoicePlayer } from './VoicePlayer';
+
+function ToneButton({ tone, ...props }) {
+    return <IconButton size={TOUCH_TARGET} color={tones[tone].text} fill={tones[tone].fill} {...props} />;
+}
+
+/** The buttons of a locked recording, or of its stopped `clip`, which can be played before it is sent. */
+export function TapControls({ recording, clip, onDiscard, onStop, onSend }) {
+    const { t } = useTranslation();
+    return (
+        <>
+            <ToneButton icon="trash-2" tone="red" label={t('voice.discard')} onPress={onDiscard} />
+            {clip ? (
+                <VoicePlayer attachment={clip} style={styles.player} />
+            ) : (
+                <>
+                    <RecordingMeter recording={recording} barCount={16} />
+                    <ToneButton icon="square" tone="blue" label={t('voice.stop')} onPress={onStop} />
+                </>
+            )}
+            <Touchable aria-label={t('voice.send')} onPress={onSend}>
+                <GradientIcon icon="send" />
+            </Touchable>
+        </>
+    );
+}
+
+const styles = StyleSheet.create({
+    player: { flex: 1 },
+});
