@@ -1,3 +1,6 @@
-export function UnreadChatBadge() {
-    return null;
+import { CountBadge } from '../../components/CountBadge';
+import { useUnreadMessageCount } from '../../hooks/useChannels';
+
+export function UnreadChatBadge({ style }) {
+    return <CountBadge count={useUnreadMessageCount().data} style={style} />;
 }
