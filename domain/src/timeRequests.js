@@ -1,10 +1,12 @@
 import { z } from 'zod';
 import { clipBreaks } from './breaks.js';
-import { ValidationError } from './errors.js';
 import { MAX_REQUEST_SPAN_MS, MAX_TEXT_LENGTH } from './limits.js';
 import { isInFuture, TIME_ENTRY_DEFAULTS } from './timeEntries.js';
 import { createTextSchema, idSchema, parseInput, timestampSchema } from './validation.js';
 
+const MINUTE_MS = 60_000;
+
+export const TIME_REQUEST_TYPES = ['correction', 'missing', 'absence'];
 export const ABSENCE_TYPES = ['vacation', 'sick', 'weather', 'other'];
 
 const commonFields = {
@@ -38,47 +40,52 @@ export const TIME_REQUEST_DEFAULTS = {
     reviewedAt: null,
 };
 
-/** Returns field → error code for the times of a request that is filed at `now`. */
-export function findTimeRangeErrors({ type, proposedStart, proposedEnd }, now) {
-    const spanMs = new Date(proposedEnd) - new Date(proposedStart);
-    if (spanMs <= 0) {
-        return { proposedEnd: 'end_before_start' };
-    }
-    if (spanMs > MAX_REQUEST_SPAN_MS) {
-        return { proposedEnd: 'span_too_long' };
-    }
-    return type !== 'absence' && isInFuture(proposedStart, now) ? { proposedStart: 'in_future' } : {};
-}
-
-export function parseTimeRequest(payload, now) {
-    const values = parseInput(timeRequestSchema, payload);
-    const errors = findTimeRangeErrors(values, now);
-    if (Object.keys(errors).length > 0) {
-        throw new ValidationError(errors);
-    }
-    return { ...TIME_REQUEST_DEFAULTS, ...values };
+export function parseTimeRequest(payload) {
+    return { ...TIME_REQUEST_DEFAULTS, ...parseInput(timeRequestSchema, payload) };
 }
 
 export function getPreviousTimes(entry) {
     return { previousStart: entry.clockIn, previousEnd: entry.clockOut };
 }
 
-/** Returns `entry` with the times of an approved correction. */
-export function buildCorrectedEntry(entry, { proposedStart, proposedEnd }) {
+/** Returns the entry that approving `request` results in. `correctedEntry` is null unless it is a correction. */
+export function buildProposedEntry(request, correctedEntry) {
+    const { type, userId, projectId, absenceType, proposedStart, proposedEnd } = request;
+    const kind = type === 'absence' ? 'absence' : 'work';
+    const entry = correctedEntry ?? { ...TIME_ENTRY_DEFAULTS, userId, projectId, absenceType, kind };
     const breaks = clipBreaks(entry.breaks, proposedStart, proposedEnd);
     return { ...entry, clockIn: proposedStart, clockOut: proposedEnd, breaks, source: 'request' };
 }
 
-/** Returns the entry that an approved missing-entry or absence request adds. */
-export function buildRequestedEntry({ type, userId, projectId, absenceType, proposedStart, proposedEnd }) {
-    return {
-        ...TIME_ENTRY_DEFAULTS,
-        userId,
-        projectId,
-        absenceType,
-        kind: type === 'absence' ? 'absence' : 'work',
-        clockIn: proposedStart,
-        clockOut: proposedEnd,
-        source: 'request',
-    };
+/** Returns request field → error code for a proposed entry that is requested at `now`. */
+export function findTimeRangeErrors({ kind, clockIn, clockOut }, now) {
+    const spanMs = new Date(clockOut) - new Date(clockIn);
+    if (spanMs <= 0) {
+        return { proposedEnd: 'end_before_start' };
+    }
+    if (spanMs > MAX_REQUEST_SPAN_MS) {
+        return { proposedEnd: 'span_too_long' };
+    }
+    return kind === 'work' && isInFuture(clockIn, now) ? { proposedStart: 'in_future' } : {};
+}
+
+/** Finds the entry among one user's `entries` that blocks `proposedEntry`. An open entry occupies only its start. */
+export function findOverlappingEntry(proposedEntry, entries) {
+    const { id, kind, clockIn: start, clockOut: end } = proposedEntry;
+    return entries
+        .filter((entry) => entry.id !== id && entry.kind === kind && entry.clockIn < end)
+        .find(({ clockIn, clockOut }) =>
+            clockOut === null ? clockIn >= start : clockOut > start && clockOut > clockIn,
+        );
+}
+
+/**
+ * Users enter whole minutes, but the clock records seconds. If another of `entries` ends within the first minute of
+ * `proposedEntry`, returns that end, so that the two touch. Otherwise returns the proposed start.
+ */
+export function getAlignedStart(proposedEntry, entries) {
+    const { clockIn } = proposedEntry;
+    const nextMinute = new Date(Date.parse(clockIn) + MINUTE_MS).toISOString();
+    const endedEntries = entries.filter(({ clockOut }) => clockOut !== null && clockOut < nextMinute);
+    return findOverlappingEntry(proposedEntry, endedEntries)?.clockOut ?? clockIn;
 }

@@ -1,20 +1,27 @@
 import { randomUUID } from 'node:crypto';
-import { ForbiddenError, NotFoundError } from '@chalkline/domain/errors';
+import { hasFields } from '@chalkline/domain/changes';
+import { ConflictError, ForbiddenError, NotFoundError, ValidationError } from '@chalkline/domain/errors';
 import { canWithdrawTimeRequest } from '@chalkline/domain/permissions/time';
 import { applyReview, assertNotReviewed } from '@chalkline/domain/reviews';
+import { createOverlapError } from '@chalkline/domain/timeEntries';
 import {
-    buildCorrectedEntry,
-    buildRequestedEntry,
+    buildProposedEntry,
+    findTimeRangeErrors,
     getPreviousTimes,
     parseTimeRequest,
 } from '@chalkline/domain/timeRequests';
 import { findActorProject } from '../auth/actor.js';
 import { notifyUsers } from '../notifications/service.js';
 import { isFormerMember } from '../projects/queries.js';
-import { getVisibleRow } from '../records/queries.js';
+import { getVisibleRow, listVisibleRowsById } from '../records/queries.js';
 import { recordRemovals } from '../records/service.js';
-import { insertTimeEntry, saveTimeEntry } from '../timeEntries/queries.js';
-import { assertNoOverlap, getOwnTimeEntry, getVisibleTimeEntry } from '../timeEntries/service.js';
+import {
+    findOverlappingEntry,
+    insertTimeEntry,
+    saveTimeEntry,
+    VISIBLE_TIME_ENTRIES_SQL,
+} from '../timeEntries/queries.js';
+import { getOwnTimeEntry, getVisibleTimeEntry } from '../timeEntries/service.js';
 import * as queries from './queries.js';
 
 async function assertProjectAccess(transaction, actor, { type, projectId }) {
@@ -27,10 +34,18 @@ async function assertProjectAccess(transaction, actor, { type, projectId }) {
 }
 
 export async function createTimeRequest(transaction, actor, write) {
-    const values = parseTimeRequest(write.payload, write.receivedAt);
-    const request = { ...values, id: write.docId, userId: actor.id, createdAt: write.writtenAt };
-    if (request.type === 'correction') {
-        const entry = await getOwnTimeEntry(transaction, actor, request.entryId);
+    const request = {
+        ...parseTimeRequest(write.payload),
+        id: write.docId,
+        userId: actor.id,
+        createdAt: write.writtenAt,
+    };
+    const entry = request.type === 'correction' ? await getOwnTimeEntry(transaction, actor, request.entryId) : null;
+    const errors = findTimeRangeErrors(buildProposedEntry(request, entry), write.receivedAt);
+    if (hasFields(errors)) {
+        throw new ValidationError(errors);
+    }
+    if (entry) {
         Object.assign(request, getPreviousTimes(entry), { projectId: entry.projectId });
     } else {
         await assertProjectAccess(transaction, actor, request);
@@ -38,24 +53,37 @@ export async function createTimeRequest(transaction, actor, write) {
     await queries.insertTimeRequest(transaction, request);
 }
 
+// The overlapping entry can belong to a project that `actor` does not lead. Then the error does not name it.
+async function assertNoOverlap(transaction, actor, entry) {
+    const overlappingEntry = await findOverlappingEntry(transaction, entry);
+    if (overlappingEntry) {
+        const [visibleEntry] = await listVisibleRowsById(transaction, actor, VISIBLE_TIME_ENTRIES_SQL, [
+            overlappingEntry.id,
+        ]);
+        throw visibleEntry ? createOverlapError(visibleEntry) : new ConflictError('overlap');
+    }
+}
+
 async function correctEntry(transaction, actor, request) {
     const previous = await getVisibleTimeEntry(transaction, actor, request.entryId);
-    const entry = buildCorrectedEntry(previous, request);
-    await assertNoOverlap(transaction, entry);
+    const entry = buildProposedEntry(request, previous);
+    await assertNoOverlap(transaction, actor, entry);
     await saveTimeEntry(transaction, entry);
     return getPreviousTimes(previous);
 }
 
-async function addEntry(transaction, request) {
-    const entry = { ...buildRequestedEntry(request), id: randomUUID(), receivedAt: transaction.changedAt };
-    await assertNoOverlap(transaction, entry);
+async function addEntry(transaction, actor, request) {
+    const entry = { ...buildProposedEntry(request, null), id: randomUUID(), receivedAt: transaction.changedAt };
+    await assertNoOverlap(transaction, actor, entry);
     await insertTimeEntry(transaction, entry);
     return { entryId: entry.id };
 }
 
 /** Changes or adds the request's entry. Returns the fields that this sets on the request. */
 function applyApproval(transaction, actor, request) {
-    return request.type === 'correction' ? correctEntry(transaction, actor, request) : addEntry(transaction, request);
+    return request.type === 'correction'
+        ? correctEntry(transaction, actor, request)
+        : addEntry(transaction, actor, request);
 }
 
 async function notifyRequester(transaction, actor, request) {
