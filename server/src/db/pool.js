@@ -10,7 +10,8 @@ types.setTypeParser(INT8, Number);
 types.setTypeParser(TIMESTAMPTZ, (text) => parseTimestamp(text).toISOString());
 
 export function createPool(databaseUrl, logger) {
-    const pool = new pg.Pool({ connectionString: databaseUrl, types, connectionTimeoutMillis: 10_000 });
+    // In pipeline mode, statements that are issued together share one round trip. They still run in order.
+    const pool = new pg.Pool({ connectionString: databaseUrl, types, pipeline: true, connectionTimeoutMillis: 10_000 });
     // An 'error' event without a listener ends the process. The pool listens only on idle connections.
     const logConnectionError = (error) => logger.warn({ error }, 'Database connection failed');
     pool.on('error', logConnectionError);

@@ -10,16 +10,23 @@ function getStatementName(text) {
     return statementNames.get(text);
 }
 
+/** Returns the result of `work`, which was started right after `statement`. Neither outlives a failure of the other. */
+export async function runPipelined(statement, work) {
+    await Promise.allSettled([statement, work]);
+    await statement;
+    return work;
+}
+
 async function runTransaction(pool, orgId, mode, task) {
     const client = await pool.connect();
     let connectionError;
     try {
         // The tenant role is subject to row-level security even when DATABASE_URL names a superuser.
-        await client.query(
+        const begun = client.query(
             `BEGIN ${mode}; SET LOCAL ROLE chalkline_tenant; SET LOCAL chalkline.org_id = ${client.escapeLiteral(orgId)}`,
         );
         const query = (text, values) => client.query({ name: getStatementName(text), text, values });
-        const result = await task({ orgId, query });
+        const result = await runPipelined(begun, task({ orgId, query }));
         await client.query('COMMIT');
         return result;
     } catch (error) {

@@ -8,6 +8,8 @@
 
 export const EVENT_CHANNEL = 'chalkline_events';
 export const SESSION_CHECK = 'session:check';
+export const SYNC_HINT = 'sync:changed';
+export const NEW_NOTIFICATION = 'notification:new';
 
 /** Sends the frame `{ type, data }`. NOTIFY limits a payload to 8,000 bytes, so `data` holds only ids and times. */
 export function queueEvent(transaction, audience, { type, data }) {
@@ -20,7 +22,12 @@ export function queueRecordEvent(transaction, audience, { type, collection, id }
 }
 
 export function queueSyncHint(transaction, audience) {
-    queueEvent(transaction, audience, { type: 'sync:changed', data: {} });
+    queueEvent(transaction, audience, { type: SYNC_HINT });
+}
+
+/** Sends each user their own notifications about `targetId` from this transaction, and a hint. */
+export function queueNotifications(transaction, audience, targetId) {
+    queueEvent(transaction, audience, { type: NEW_NOTIFICATION, data: { targetId, createdAt: transaction.changedAt } });
 }
 
 /** Closes those sockets of `userId` whose session has ended. */

@@ -1,6 +1,6 @@
 import { notificationUpdateSchema } from '@chalkline/domain/notifications';
 import { parseInput } from '@chalkline/domain/validation';
-import { queueRecordEvent, queueSyncHint } from '../../realtime/events.js';
+import { queueNotifications } from '../../realtime/events.js';
 import { acceptLatestChanges } from '../outbox/lastWriteWins.js';
 import { getVisibleRow } from '../records/queries.js';
 import { recordRemovals } from '../records/service.js';
@@ -16,14 +16,9 @@ export async function notifyUsers(transaction, actor, userIds, notification) {
         return;
     }
     const params = { ...notification.params, actorId: actor?.id ?? null };
-    for (const { id, userId } of await queries.insertNotifications(transaction, recipientIds, {
-        ...notification,
-        params,
-    })) {
-        const audience = { scope: 'user', userId };
-        queueRecordEvent(transaction, audience, { type: 'notification:new', collection: 'notifications', id });
-        queueSyncHint(transaction, audience);
-    }
+    const { projectId, target } = notification;
+    await queries.insertNotifications(transaction, recipientIds, { ...notification, params });
+    queueNotifications(transaction, projectId ? { scope: 'project', projectId } : { scope: 'organization' }, target.id);
 }
 
 export async function updateNotification(transaction, actor, write) {

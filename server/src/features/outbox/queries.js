@@ -1,3 +1,5 @@
+import { runPipelined } from '../../db/transactions.js';
+
 /** Loads what earlier writes left for a batch: applied item ids, deleted records and field stamps. */
 export async function getWriteHistory(transaction, userId, items) {
     const { rows } = await transaction.query(
@@ -29,9 +31,8 @@ export async function saveWriteHistory(transaction, userId, { appliedItemIds, st
 /** Runs `task`, and undoes its rows and queued events if it throws. */
 export async function runInSavepoint(transaction, task) {
     const eventCount = transaction.events.length;
-    await transaction.query('SAVEPOINT outbox_item');
     try {
-        await task();
+        await runPipelined(transaction.query('SAVEPOINT outbox_item'), task());
     } catch (error) {
         transaction.events.length = eventCount;
         await transaction.query('ROLLBACK TO SAVEPOINT outbox_item');

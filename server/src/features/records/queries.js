@@ -69,6 +69,16 @@ export function listChangedRows(transaction, actor, collection, { since, until, 
     );
 }
 
+/** Returns those of `collections` in which a visible row changed after `since`. */
+export async function listChangedCollections(transaction, actor, collections, since) {
+    const columnsSql = collections.map(
+        ({ name, visibleRecordsSql }) =>
+            `(SELECT true FROM (${visibleRecordsSql}) record WHERE "updatedAt" > $6 ORDER BY "updatedAt" LIMIT 1) AS "${name}"`,
+    );
+    const { rows } = await transaction.query(`${ACTOR_SQL} SELECT ${columnsSql}`, [...getActorValues(actor), since]);
+    return collections.filter(({ name }) => rows[0][name]);
+}
+
 export const VISIBLE_TOMBSTONES_SQL = `
     SELECT t.id, t.collection, t.record_id AS "recordId", t.project_id AS "projectId", t.changed_at AS "updatedAt"
     FROM tombstones t, actor
@@ -85,4 +95,12 @@ export async function insertTombstones(transaction, collectionName, removals) {
          FROM json_to_recordset($4) AS removal (id uuid, "projectId" uuid, "userId" uuid, "includesReviewers" boolean)`,
         [transaction.orgId, transaction.changedAt, collectionName, JSON.stringify(removals)],
     );
+}
+
+export async function wasRemoved(transaction, collectionName, id) {
+    const { rowCount } = await transaction.query(
+        'SELECT FROM tombstones WHERE org_id = $1 AND collection = $2 AND record_id = $3',
+        [transaction.orgId, collectionName, id],
+    );
+    return rowCount > 0;
 }

@@ -1,6 +1,6 @@
 import { collections } from '../../collections.js';
 import { getOrganization } from '../organizations/queries.js';
-import { listChangedRows, VISIBLE_TOMBSTONES_SQL } from '../records/queries.js';
+import { listChangedCollections, listChangedRows, VISIBLE_TOMBSTONES_SQL } from '../records/queries.js';
 import { getRowPosition, toRecords } from '../records/service.js';
 
 const tombstones = { name: 'tombstones', visibleRecordsSql: VISIBLE_TOMBSTONES_SQL, projectField: 'projectId' };
@@ -21,6 +21,14 @@ function createFirstPosition(actor, since) {
 
 function listGrantedProjectIds(actor, since) {
     return actor.projects.filter(({ grantedAt }) => Date.parse(grantedAt) > Date.parse(since)).map(({ id }) => id);
+}
+
+// Most pulls follow a single write, so one query first rules out the sources without a change.
+async function listSourcesToRead(transaction, actor, position, { since, grantedProjectIds }) {
+    if (since !== undefined && grantedProjectIds.length === 0 && position.after === null) {
+        return listChangedCollections(transaction, actor, sources, since);
+    }
+    return sources.slice(SOURCE_NAMES.indexOf(position.source));
 }
 
 function createEmptyLists() {
@@ -46,7 +54,7 @@ export async function readSyncPage(transaction, actor, { since: requestedSince, 
     page.organization = await getOrganization(transaction);
     const range = { since, until: position.until, grantedProjectIds: listGrantedProjectIds(actor, since) };
     let remainingCount = limit;
-    for (const source of sources.slice(SOURCE_NAMES.indexOf(position.source))) {
+    for (const source of await listSourcesToRead(transaction, actor, position, range)) {
         const after = source.name === position.source ? position.after : null;
         const rows = await listChangedRows(transaction, actor, source, { ...range, after, limit: remainingCount });
         if (source === tombstones) {
