@@ -7,13 +7,20 @@ import { colors } from '../constants/theme';
 
 const Stack = createStackNavigator();
 
-/** A stack of `routes`, each `{ name, component }`. Sheets open above it. */
+/** A stack of `routes`, each `{ name, component }`. Covered screens stay attached, and keep their scroll offset. */
 export function StackContainer({ routes, ...containerProps }) {
     const animation = useReducedMotion() ? 'none' : 'default';
     return (
         <NavigationContainer {...containerProps}>
             <BottomSheetModalProvider>
-                <Stack.Navigator screenOptions={{ headerShown: false, cardStyle: styles.card, animation }}>
+                <Stack.Navigator
+                    screenOptions={{
+                        headerShown: false,
+                        cardStyle: styles.card,
+                        animation,
+                        detachPreviousScreen: false,
+                    }}
+                >
                     {routes.map(({ name, component }) => (
                         <Stack.Screen key={name} name={name} component={component} />
                     ))}

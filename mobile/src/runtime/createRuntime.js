@@ -79,6 +79,10 @@ export function createRuntime(services) {
         const profile = await getProfile(http, tokens.accessToken);
         await runExclusively(async () => {
             await keyValueStorage.setItem(getProfileKey(profile.user.id), JSON.stringify(profile));
+            // The language follows its user to a new or shared phone.
+            if (profile.user.locale) {
+                await setLanguage(profile.user.locale);
+            }
             await enterWorkspace(await tokenStorage.saveTokens(tokens), profile);
         });
     }

@@ -69,3 +69,12 @@ test('refuses to delete a plan with pins', async () => {
 
     expect(result).toMatchObject({ status: 409, error: { code: 'plan_has_pins', details: { pinCount: 1 } } });
 });
+
+test('accepts a defect whose plan was removed while it waited to be sent, without its pin', async () => {
+    const { lead, worker, project, plan } = await createSiteWithPlan();
+    await lead.submitDelete('plans', plan.id);
+
+    const defect = await createDefect(worker, project, { pin: { planId: plan.id, x: 0.5, y: 0.5 } });
+
+    expect(defect.pin).toBeNull();
+});

@@ -1,3 +1,4 @@
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { PhotoField } from '../../components/photos/PhotoField';
 import { RowGroup } from '../../components/RowGroup';
@@ -15,6 +16,8 @@ export function DefectFields({ title, project, form, canAssign, savedCount, defa
     const { t } = useTranslation();
     const hasPlans = useHasPlans(project.id);
     const { control } = form;
+    // A draft can hold a pin on a plan that has since been removed.
+    const hasPin = Boolean(useWatch({ control, name: 'pin' }));
     return (
         <>
             <PhotoField
@@ -35,7 +38,7 @@ export function DefectFields({ title, project, form, canAssign, savedCount, defa
                 {canAssign && <ResponsibleRow control={control} project={project} />}
                 <DueDateRow control={control} />
                 <TextRow control={control} name="locationNote" icon="map-pin" projectId={project.id} />
-                {hasPlans && <PinRow control={control} project={project} defaultPlanId={defaultPlanId} />}
+                {(hasPlans || hasPin) && <PinRow control={control} project={project} defaultPlanId={defaultPlanId} />}
                 <TextRow control={control} name="trade" icon="tool" projectId={project.id} />
                 <TextRow control={control} name="description" icon="align-left" multiline />
             </RowGroup>

@@ -10,7 +10,7 @@ import { insertDefectEvent } from '../defectEvents/queries.js';
 import { assertProjectPhotos } from '../fileItems/service.js';
 import { acceptLatestChanges } from '../outbox/lastWriteWins.js';
 import { assertProjectMembers } from '../projects/members.js';
-import { getVisibleRow } from '../records/queries.js';
+import { getVisibleRow, wasRemoved } from '../records/queries.js';
 import { notifyAboutDefect } from './notifications.js';
 import * as queries from './queries.js';
 
@@ -42,6 +42,10 @@ async function recordEvents(transaction, actor, write, defect, events) {
 export async function createDefect(transaction, actor, write) {
     const values = acceptLatestChanges(write, parseInput(defectCreateSchema, write.payload));
     const project = getActorProject(actor, values.projectId);
+    // A defect that was recorded offline is worth more than its pin on a plan that has since been removed.
+    if (values.pin && (await wasRemoved(transaction, 'plans', values.pin.planId))) {
+        values.pin = null;
+    }
     await validateReferences(transaction, project.id, values);
 
     const defect = { ...DEFECT_DEFAULTS, ...values, id: write.docId, createdBy: actor.id, createdAt: write.writtenAt };

@@ -1,4 +1,4 @@
-const SIGN_IN_CODE_LIFETIME = '7 days';
+import { SIGN_IN_CODE_LIFETIME } from '../users/queries.js';
 
 /** Runs on the pool, because identifiers are unique across all organizations. */
 export async function listTakenIdentifiers(pool, identifiers) {

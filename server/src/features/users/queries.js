@@ -1,4 +1,4 @@
-const SIGN_IN_CODE_LIFETIME = '7 days';
+export const SIGN_IN_CODE_LIFETIME = '7 days';
 
 // `private` holds the fields that only the user and admins can see; it is null for everyone else.
 export const VISIBLE_USERS_SQL = `
