@@ -47,8 +47,10 @@ export async function updateAppointment(transaction, actor, write) {
     await assertProjectMembers(transaction, project.id, addedIds, 'attendeeIds');
 
     await queries.saveAppointment(transaction, appointment);
-    const userIds = [...listAttendeeIds(previous, project), ...listAttendeeIds(appointment, project)];
-    await notifyUsers(transaction, actor, userIds, buildNotification('appointment_changed', appointment));
+    const previousIds = listAttendeeIds(previous, project);
+    const invitedIds = excludeIds(listAttendeeIds(appointment, project), previousIds);
+    await notifyUsers(transaction, actor, previousIds, buildNotification('appointment_changed', appointment));
+    await notifyUsers(transaction, actor, invitedIds, buildNotification('appointment_created', appointment));
 }
 
 export async function cancelAppointment(transaction, actor, write) {
