@@ -8,27 +8,38 @@ import { useStore } from 'zustand';
 
 const VISIBLE_MS = 8000;
 
-/** Draws the latest alert of the fake PushService the way a phone's system would. */
+/** Draws each new alert of the fake PushService the way a phone's system would. */
 export function SystemAlert({ deviceState, onPress }) {
-    const alert = useStore(deviceState, (state) => state.alerts.at(-1));
-    const [hiddenAlert, setHiddenAlert] = useState(null);
+    const alerts = useStore(deviceState, (state) => state.alerts);
+    const [alert, setAlert] = useState(null);
+
+    useEffect(
+        () =>
+            deviceState.subscribe((state, previousState) => {
+                const newAlert = state.alerts.find((candidate) => !previousState.alerts.includes(candidate));
+                if (newAlert) {
+                    setAlert(newAlert);
+                }
+            }),
+        [deviceState],
+    );
 
     useEffect(() => {
-        const timer = setTimeout(() => setHiddenAlert(alert), VISIBLE_MS);
+        const timer = setTimeout(() => setAlert(null), VISIBLE_MS);
         return () => clearTimeout(timer);
     }, [alert]);
 
-    function handlePress() {
-        setHiddenAlert(alert);
-        onPress(alert);
-    }
-
-    if (!alert || alert === hiddenAlert) {
+    if (!alerts.includes(alert)) {
         return null;
     }
     return (
         <Card lead style={styles.card}>
-            <ListRow leading={<Logo size={40} />} title={alert.title} subtitle={alert.body} onPress={handlePress} />
+            <ListRow
+                leading={<Logo size={40} />}
+                title={alert.title}
+                subtitle={alert.body}
+                onPress={() => onPress(alert)}
+            />
         </Card>
     );
 }

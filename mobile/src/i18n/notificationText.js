@@ -1,8 +1,37 @@
-/** Returns the `{ title, body }` of a notification in the reader's language. `actor` is the user who caused it. */
-export function describeNotification(t, { type, params }, actor) {
-    const values = { replace: { ...params, actor: actor?.displayName ?? t('common.someone') } };
+import { getLocalDate, getLocalTime } from '@chalkline/domain/dates';
+import { joinDetails } from '../utils/text';
+
+function describeMessage(t, message) {
+    if (!message) {
+        return t('notifications.deletedMessage');
+    }
+    const { text, attachment } = message;
+    return joinDetails([
+        attachment && t(`notifications.attachments.${attachment.kind}`, { name: attachment.name }),
+        text,
+    ]);
+}
+
+// An alert can stay on the lock screen for days, so it never says "Today" or "Tomorrow".
+function describeStart({ formatDate }, timeZone, startsAt) {
     return {
-        title: t(`notifications.types.${type}.title`, values),
-        body: t(`notifications.types.${type}.body`, values),
+        date: formatDate(getLocalDate(startsAt, timeZone), 'weekdayDayMonth'),
+        time: getLocalTime(startsAt, timeZone),
+    };
+}
+
+/** Returns the `{ title, body }` of a notification that has its related records (see storage/queries/notifications). */
+export function describeNotification({ t, formatters, timeZone }, { type, params, actor, channel, message }) {
+    const replace = {
+        ...params,
+        ...(params.startsAt && describeStart(formatters, timeZone, params.startsAt)),
+        actor: actor?.displayName ?? t('common.someone'),
+        requestType: params.requestType && t(`notifications.requestTypes.${params.requestType}`),
+        channel: channel?.name ?? t('common.tabs.Chat'),
+        message: params.messageId && describeMessage(t, message),
+    };
+    return {
+        title: t(`notifications.types.${type}.title`, { replace }),
+        body: t(`notifications.types.${type}.body`, { replace }),
     };
 }

@@ -1,26 +1,56 @@
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { OPEN_FORM_DRAFT_NAME } from '../hooks/useDraftForm';
+import { useNotificationWrites } from '../hooks/useNotifications';
 import { useServices } from '../hooks/useRuntime';
-import { useWorkspace } from '../hooks/useWorkspace';
+import { useSyncState, useWorkspace } from '../hooks/useWorkspace';
 import { describeError } from '../i18n/errorText';
 import { showError } from '../utils/feedback';
 import { openRecord } from './recordLinks';
 
+function AlertEffects({ navigation }) {
+    const { push, crashReporter } = useServices();
+    const { markTargetRead } = useNotificationWrites();
+    const openChannelId = useSyncState((state) => state.openChannelId);
+    const handleRecordOpened = useEffectEvent((id) => markTargetRead(id).catch(crashReporter.reportError));
+
+    useEffect(
+        () =>
+            push.onNotification(({ target }) => {
+                // The summary of a burst has no target.
+                if (target) {
+                    openRecord(navigation, target);
+                    handleRecordOpened(target.id);
+                } else {
+                    navigation.navigate('Notifications');
+                }
+            }),
+        [push, navigation],
+    );
+
+    useEffect(() => {
+        if (openChannelId) {
+            handleRecordOpened(openChannelId);
+        }
+    }, [openChannelId]);
+
+    return null;
+}
+
 /** Navigates for what happens outside any screen: a restart during a form, a tapped alert and a refused write. */
 export function NavigationEffects({ navigation }) {
     const { t } = useTranslation();
-    const { push, crashReporter } = useServices();
+    const { crashReporter } = useServices();
     const { drafts, subscribeToRefusals } = useWorkspace();
+    const [isFormRestored, setIsFormRestored] = useState(false);
 
     useEffect(() => {
         drafts
             .loadDraft(OPEN_FORM_DRAFT_NAME)
             .then((route) => route && navigation.navigate(route.name, route.params))
-            .catch(crashReporter.reportError);
+            .catch(crashReporter.reportError)
+            .then(() => setIsFormRestored(true));
     }, [drafts, navigation, crashReporter]);
-
-    useEffect(() => push.onNotification(({ target }) => target && openRecord(navigation, target)), [push, navigation]);
 
     useEffect(
         () =>
@@ -32,5 +62,6 @@ export function NavigationEffects({ navigation }) {
         [subscribeToRefusals, navigation, t],
     );
 
-    return null;
+    // The alert that launched the app opens above a restored form.
+    return isFormRestored && <AlertEffects navigation={navigation} />;
 }

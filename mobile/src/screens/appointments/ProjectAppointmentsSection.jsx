@@ -1,3 +1,11 @@
-export function ProjectAppointmentsSection() {
-    return null;
+import { Screen } from '../../components/Screen';
+import { AppointmentList } from './AppointmentList';
+
+export function ProjectAppointmentsSection({ project, renderHeader }) {
+    return (
+        <Screen>
+            {renderHeader()}
+            <AppointmentList project={project} />
+        </Screen>
+    );
 }
