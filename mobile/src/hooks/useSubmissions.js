@@ -1,21 +1,13 @@
-import { listProjectSubmissions, listUserSubmissions } from '../storage/queries/submissions';
+import { listSubmissions } from '../storage/queries/submissions';
 import { usePagedRecordQuery } from './useRecords';
 import { useCurrentUser } from './useWorkspace';
 
-export function useMySubmissions(statuses) {
+/** The submissions of `projectId`, or without it the user's own. */
+export function useSubmissions({ projectId, statuses }) {
     return usePagedRecordQuery({
-        name: 'mySubmissions',
+        name: 'submissions',
         collections: ['submissions'],
-        read: listUserSubmissions,
-        params: { userId: useCurrentUser().id, statuses },
-    });
-}
-
-export function useProjectSubmissions(projectId, statuses) {
-    return usePagedRecordQuery({
-        name: 'projectSubmissions',
-        collections: ['submissions'],
-        read: listProjectSubmissions,
-        params: { projectId, statuses },
+        read: listSubmissions,
+        params: { projectId, userId: useCurrentUser().id, statuses },
     });
 }

@@ -28,9 +28,9 @@ export async function findTemplateVersion({ records, outbox }, templateId) {
 }
 
 /** The clocked-in project, or else the user's only current one. */
-async function findDefaultProjectId({ records, userId }) {
-    const projects = (await listProjects(records)).filter(({ status }) => status !== 'completed');
-    const openEntry = await findOpenEntry(records, { userId });
+async function findDefaultProjectId(workspace) {
+    const projects = (await listProjects(workspace.records)).filter(({ status }) => status !== 'completed');
+    const openEntry = await findOpenEntry(workspace, { userId: workspace.userId });
     const project = projects.length === 1 ? projects[0] : projects.find(({ id }) => id === openEntry?.projectId);
     return project?.id ?? null;
 }

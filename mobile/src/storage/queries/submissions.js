@@ -7,23 +7,14 @@ export const SUBMISSION_INDEXES = [
      WHERE collection = 'submissions'`,
 ];
 
-const PAGE_SQL = `
-    AND data ->> 'status' IN (SELECT value FROM json_each(?)) ORDER BY data ->> 'submittedAt' DESC LIMIT ?`;
-
-export function listUserSubmissions(records, { userId, statuses, limit }) {
-    return records.selectRecords(`WHERE collection = 'submissions' AND data ->> 'userId' = ? ${PAGE_SQL}`, [
-        userId,
-        JSON.stringify(statuses),
-        limit,
-    ]);
-}
-
-export function listProjectSubmissions(records, { projectId, statuses, limit }) {
-    return records.selectRecords(`WHERE collection = 'submissions' AND project_id = ? ${PAGE_SQL}`, [
-        projectId,
-        JSON.stringify(statuses),
-        limit,
-    ]);
+/** The newest submissions of `projectId`, or without it those of `userId`. */
+export function listSubmissions(records, { projectId, userId, statuses, limit }) {
+    const ownerSql = projectId ? 'project_id' : `data ->> 'userId'`;
+    return records.selectRecords(
+        `WHERE collection = 'submissions' AND ${ownerSql} = ? AND data ->> 'status' IN (SELECT value FROM json_each(?))
+         ORDER BY data ->> 'submittedAt' DESC LIMIT ?`,
+        [projectId ?? userId, JSON.stringify(statuses), limit],
+    );
 }
 
 /** Returns the template as the server has it, without unsent edits, or null. */
