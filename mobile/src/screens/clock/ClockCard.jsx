@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
 import { Card } from '../../components/Card';
@@ -19,7 +19,15 @@ import { OpenEntryCaption, OpenEntryChip } from './OpenEntryLabels';
 import { RoundButton } from './RoundButton';
 import { useWorkday } from './useWorkday';
 
-function ClockedOutState() {
+const WIDE_SCREEN_WIDTH = 390;
+
+// "10 Std. 55 Min." fits beside the button in the display size only on a wide screen.
+function useDurationProps() {
+    const variant = useWindowDimensions().width < WIDE_SCREEN_WIDTH ? 'title' : 'display';
+    return { variant, numberOfLines: 1, adjustsFontSizeToFit: true, style: styles.duration };
+}
+
+function ClockedOutState({ durationProps }) {
     const { t } = useTranslation();
     const { formatDuration } = useFormatters();
     const { workMinutes } = useWorkday();
@@ -27,9 +35,7 @@ function ClockedOutState() {
     return (
         <>
             <Chip icon="log-out" tone="gray" label={t('clock.clockedOut')} />
-            <AppText variant="display" numberOfLines={1} adjustsFontSizeToFit style={styles.duration}>
-                {formatDuration(workMinutes)}
-            </AppText>
+            <AppText {...durationProps}>{formatDuration(workMinutes)}</AppText>
             <AppText variant="caption" secondary>
                 {isLocating ? t('clock.locating') : t('clock.workedToday')}
             </AppText>
@@ -39,9 +45,10 @@ function ClockedOutState() {
 
 function ClockState({ entry, status }) {
     const { formatDuration } = useFormatters();
+    const durationProps = useDurationProps();
     const hasSynced = useSyncState((state) => state.lastSyncAt !== null);
     if (entry === null && hasSynced) {
-        return <ClockedOutState />;
+        return <ClockedOutState durationProps={durationProps} />;
     }
     if (!entry) {
         return (
@@ -55,13 +62,7 @@ function ClockState({ entry, status }) {
     return (
         <>
             <OpenEntryChip entry={entry} status={status} />
-            <NetDuration
-                entry={entry}
-                formatMinutes={formatDuration}
-                variant="display"
-                adjustsFontSizeToFit
-                style={styles.duration}
-            />
+            <NetDuration entry={entry} formatMinutes={formatDuration} {...durationProps} />
             <OpenEntryCaption entry={entry} status={status} />
             {Boolean(entry.syncState) && <SyncCaption syncState={entry.syncState} />}
         </>

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
@@ -8,9 +9,11 @@ import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
 import { DetailSkeleton } from '../../components/Skeleton';
 import { SyncBanner } from '../../components/SyncState';
+import { useAction } from '../../hooks/useAction';
 import { useClockState, useClockStore } from '../../hooks/useClock';
 import { useCurrentProjects, useProjects } from '../../hooks/useProjects';
 import { useLastWorkEntry, useOpenEntry } from '../../hooks/useTimeEntries';
+import { useWorkspace } from '../../hooks/useWorkspace';
 import { useEntryStatus } from '../time/useEntryStatus';
 import { ClockedInCard } from './ClockedInCard';
 import { ClockedOutCard } from './ClockedOutCard';
@@ -25,8 +28,23 @@ function useSelectedProject(projects, lastEntry) {
     return projects.length === 1 ? projects[0] : projects.find(({ id }) => id === projectId);
 }
 
-function ClockContent({ entry, status, lastEntry, projects, navigation }) {
+function NoProjects() {
     const { t } = useTranslation();
+    const syncNow = useAction(useWorkspace().sync.syncNow);
+    const action = {
+        label: t('projects.empty.checkAgain'),
+        icon: 'refresh-cw',
+        isBusy: syncNow.isPending,
+        onPress: () => syncNow.run(),
+    };
+    return (
+        <EmptyState icon="clock" title={t('projects.empty.title')} message={t('clock.noProjects')} action={action} />
+    );
+}
+
+function ClockContent({ entry, status, lastEntry, projects }) {
+    const { t } = useTranslation();
+    const navigation = useNavigation();
     const refusal = useClockState((state) => state.refusal);
     const selectedProject = useSelectedProject(projects, lastEntry);
     const entryPosition = entry && { lat: entry.inLat, lng: entry.inLng };
@@ -54,7 +72,7 @@ function ClockContent({ entry, status, lastEntry, projects, navigation }) {
     );
 }
 
-export function ClockScreen({ navigation }) {
+export function ClockScreen() {
     const { t } = useTranslation();
     const store = useClockStore();
     const projects = useCurrentProjects();
@@ -75,17 +93,11 @@ export function ClockScreen({ navigation }) {
                 overlap={isReady ? LEAD_CARD_OVERLAP : 0}
             />
             {isReady ? (
-                <ClockContent
-                    entry={entry}
-                    status={status}
-                    lastEntry={lastEntry}
-                    projects={projects}
-                    navigation={navigation}
-                />
+                <ClockContent entry={entry} status={status} lastEntry={lastEntry} projects={projects} />
             ) : (
                 <ScrollContent>
                     <QueryPlaceholder query={unsettledQuery ?? projectsQuery} skeleton={<DetailSkeleton />}>
-                        <EmptyState icon="clock" title={t('projects.empty.title')} message={t('clock.noProjects')} />
+                        <NoProjects />
                     </QueryPlaceholder>
                     <RefusedEntries />
                 </ScrollContent>

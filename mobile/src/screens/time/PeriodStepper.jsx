@@ -6,7 +6,7 @@ import { IconButton } from '../../components/IconButton';
 import { colors, radii, spacing } from '../../constants/theme';
 import { useFormatters } from '../../hooks/useFormatters';
 
-/** Names a week or month above its total. `onChange` receives a day of the period before or after it. */
+/** Names a week or month above its total, null while unknown. `onChange` receives a day of the adjacent period. */
 export function PeriodStepper({ period, totalMinutes, onChange }) {
     const { t } = useTranslation();
     const { formatPeriod, formatDuration } = useFormatters();
@@ -24,7 +24,7 @@ export function PeriodStepper({ period, totalMinutes, onChange }) {
                     {formatPeriod(period)}
                 </AppText>
                 <AppText variant="title" centered numberOfLines={1} adjustsFontSizeToFit>
-                    {formatDuration(totalMinutes)}
+                    {totalMinutes === null ? '–' : formatDuration(totalMinutes)}
                 </AppText>
             </View>
             <IconButton

@@ -14,9 +14,11 @@ import { SyncBanner } from '../../components/SyncState';
 import { spacing } from '../../constants/theme';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useTimeEntry } from '../../hooks/useTimeEntries';
+import { useEntryRequests } from '../../hooks/useTimeRequests';
 import { useUserLookup } from '../../hooks/useUsers';
 import { useCurrentUser } from '../../hooks/useWorkspace';
 import { joinDetails } from '../../utils/text';
+import { EntryCorrections } from './EntryCorrections';
 import { EntryFacts } from './EntryFacts';
 import { EntryStatusChip } from './EntryStatusChip';
 import { NetDuration } from './NetDuration';
@@ -72,6 +74,8 @@ function EntryDetail({ entry }) {
     const getUser = useUserLookup();
     const isOwn = canChangeTimeEntry(useCurrentUser(), entry);
     const { title } = useEntryTexts(entry);
+    const { data: requests = [] } = useEntryRequests([entry.id]);
+    const corrections = requests.filter(({ type }) => type === 'correction');
     return (
         <Screen>
             <Header
@@ -89,10 +93,14 @@ function EntryDetail({ entry }) {
                     <SyncBanner syncState={entry.syncState} />
                 )}
                 <EntryFacts entry={entry} />
+                <EntryCorrections corrections={corrections} />
             </ScrollContent>
             {isOwn && !entry.refusal && (
                 <BottomBar>
-                    <EntryButton entry={entry} />
+                    <EntryButton
+                        entry={entry}
+                        pendingRequest={corrections.find(({ status }) => status === 'pending')}
+                    />
                 </BottomBar>
             )}
         </Screen>

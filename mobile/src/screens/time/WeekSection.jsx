@@ -9,6 +9,7 @@ import { Screen } from '../../components/Screen';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useNowSelector } from '../../hooks/useNowSelector';
 import { useUserEntries } from '../../hooks/useTimeEntries';
+import { useEntryRequests } from '../../hooks/useTimeRequests';
 import { useCurrentUser } from '../../hooks/useWorkspace';
 import { EntryCard } from './EntryCard';
 import { WeekSummary } from './WeekSummary';
@@ -36,8 +37,12 @@ export function WeekSection({ userId, initialDate = null, renderHeader }) {
     const [date, setDate] = useState(initialDate);
     const week = getWeek(date ?? today);
     const query = useUserEntries(userId, week);
+    const entries = query.data ?? [];
+    const { data: requests = [] } = useEntryRequests(entries.map(({ id }) => id));
 
     const isInCurrentWeek = (isoDate) => getWeek(isoDate).from === getWeek(today).from;
+    const hasPendingRequest = ({ id }) =>
+        requests.some(({ entryId, status }) => entryId === id && status === 'pending');
 
     return (
         <Screen>
@@ -52,7 +57,7 @@ export function WeekSection({ userId, initialDate = null, renderHeader }) {
                         onChange={(newDate) => setDate(isInCurrentWeek(newDate) ? null : newDate)}
                     />
                 }
-                renderItem={(entry) => <EntryCard entry={entry} />}
+                renderItem={(entry) => <EntryCard entry={entry} hasPendingRequest={hasPendingRequest(entry)} />}
                 emptyState={
                     <EmptyWeek
                         isOwn={isOwn}

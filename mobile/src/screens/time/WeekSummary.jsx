@@ -6,7 +6,7 @@ import { Card } from '../../components/Card';
 import { IconText } from '../../components/IconText';
 import { colors, spacing, tones } from '../../constants/theme';
 import { useFormatters } from '../../hooks/useFormatters';
-import { useOrganization } from '../../hooks/useWorkspace';
+import { useOrganization, useSyncState } from '../../hooks/useWorkspace';
 import { joinDetails } from '../../utils/text';
 import { PeriodStepper } from './PeriodStepper';
 import { useCountedEntries } from './useCountedEntries';
@@ -57,13 +57,14 @@ export function WeekSummary({ week, entries, onChange }) {
     const { t } = useTranslation();
     const { timeZone } = useOrganization();
     const { formatDuration } = useFormatters();
+    const hasSynced = useSyncState((state) => state.lastSyncAt !== null);
     const { countedEntries, now } = useCountedEntries(entries);
     const { workMinutes, absenceMinutes } = sumEntries(countedEntries, now);
     const days = listDailyTotals(countedEntries, week, { now, timeZone });
     const scaleMinutes = Math.max(MIN_SCALE_MINUTES, ...days.map((day) => day.workMinutes + day.absenceMinutes));
     return (
         <Card lead style={styles.card}>
-            <PeriodStepper period={week} totalMinutes={workMinutes} onChange={onChange} />
+            <PeriodStepper period={week} totalMinutes={entries && hasSynced ? workMinutes : null} onChange={onChange} />
             {entries?.length !== 0 && (
                 <View style={styles.days}>
                     {days.map((day) => (
