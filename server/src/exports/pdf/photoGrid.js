@@ -3,10 +3,10 @@ import { ensureSpace, getColumns, splitIntoRows } from './document.js';
 import { applyTextStyle, drawTextLine, toPrintableText } from './text.js';
 import { colors, fonts, RADIUS, spacing, textStyles } from './theme.js';
 
-const COLUMN_COUNT = 3;
+export const PHOTO_COLUMN_COUNT = 3;
+
 const MAX_IMAGE_HEIGHT = 190;
 const CAPTION_HEIGHT = 18;
-const TEXT_OUTLINE_RATIO = 0.16;
 
 /** Returns the largest `{ width, height }` with `aspectRatio` inside `maxWidth` × `maxHeight`. */
 export function fitSize(aspectRatio, maxWidth, maxHeight) {
@@ -29,11 +29,10 @@ export function drawFrame({ document }, box, drawContent) {
     document.restore().roundedRect(x, y, width, height, radius).lineWidth(0.6).stroke(colors.divider);
 }
 
-function drawMarkupText(pdf, { text, x, y, color, fontSize }) {
+function drawMarkupText(pdf, { text, x, y, color, fontSize, outlineWidth, outlineColor }) {
     const options = { baseline: 'alphabetic', lineBreak: false };
     applyTextStyle(pdf, { font: fonts.semibold, size: fontSize, color });
-    // The outline keeps light text readable on a light photo.
-    pdf.document.lineWidth(fontSize * TEXT_OUTLINE_RATIO).strokeColor(colors.text);
+    pdf.document.lineWidth(outlineWidth).strokeColor(outlineColor);
     pdf.document.text(text, x, y, { ...options, stroke: true });
     pdf.document.text(text, x, y, options);
 }
@@ -64,13 +63,13 @@ export function buildPhotoFigure(pdf, photo, { caption, captionStyle }) {
 }
 
 function layOutRow(pdf, figures) {
-    const columns = getColumns(pdf, COLUMN_COUNT, spacing.sm);
+    const columns = getColumns(pdf, PHOTO_COLUMN_COUNT, spacing.sm);
     const sizes = figures.map(({ aspectRatio }) => fitSize(aspectRatio, columns[0].width, MAX_IMAGE_HEIGHT));
     return { columns, sizes, height: Math.max(0, ...sizes.map((size) => size.height)) + CAPTION_HEIGHT };
 }
 
 export function measurePhotoGrid(pdf, figures) {
-    return splitIntoRows(figures, COLUMN_COUNT).reduce((sum, row) => sum + layOutRow(pdf, row).height, 0);
+    return splitIntoRows(figures, PHOTO_COLUMN_COUNT).reduce((sum, row) => sum + layOutRow(pdf, row).height, 0);
 }
 
 async function drawRow(pdf, figures) {
@@ -91,7 +90,7 @@ async function drawRow(pdf, figures) {
  * `{ caption, captionStyle, aspectRatio, loadImage(), drawImage(image, box) }`. A null image gets a placeholder.
  */
 export async function drawPhotoGrid(pdf, figures) {
-    for (const rowFigures of splitIntoRows(figures, COLUMN_COUNT)) {
+    for (const rowFigures of splitIntoRows(figures, PHOTO_COLUMN_COUNT)) {
         await drawRow(pdf, rowFigures);
         await pdf.flush();
     }

@@ -40,14 +40,14 @@ export function drawTextLine(pdf, text, style, box) {
     drawText(pdf, text, style, { ...box, height: style.size * 2 });
 }
 
-export function measureParagraph({ document }, text, style) {
-    const width = document.page.width - margins.left - margins.right;
+export function measureParagraph({ document }, text, style, x = margins.left) {
+    const width = document.page.width - x - margins.right;
     return document.font(style.font).fontSize(style.size).heightOfString(toPrintableText(text), { width });
 }
 
-/** Draws text across the page, and continues it on as many pages as it needs. */
-export function drawParagraph(pdf, text, style) {
+/** Draws text from `x` to the right margin, and continues it on as many pages as it needs. */
+export function drawParagraph(pdf, text, style, x = margins.left) {
     pdf.paragraphStyle = style;
     applyTextStyle(pdf, style);
-    pdf.document.text(toPrintableText(text), margins.left, pdf.document.y);
+    pdf.document.text(toPrintableText(text), x, pdf.document.y);
 }

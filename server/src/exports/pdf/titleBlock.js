@@ -8,7 +8,7 @@ const CORNER_RADIUS = 14;
 const LOGO_SIZE = 46;
 const LOGO_VIEW_BOX_SIZE = 96;
 const TITLE_OFFSET = 13;
-const SUBTITLE_OFFSET = 48;
+const SUBTITLE_GAP = 2;
 
 function drawLogo({ document }, x, y) {
     document
@@ -43,12 +43,13 @@ export function drawTitleBlock(pdf) {
     const blockWidth = getContentWidth(pdf);
     const [x, y] = [margins.left + PADDING, TOP + PADDING];
     const width = blockWidth - 3 * PADDING - LOGO_SIZE;
-    const blockHeight = 2 * PADDING + SUBTITLE_OFFSET + measureTextHeight(pdf, pdf.subtitle, subtitleStyle, width);
+    const subtitleOffset = TITLE_OFFSET + measureTextHeight(pdf, pdf.title, titleStyle, width) + SUBTITLE_GAP;
+    const blockHeight = 2 * PADDING + subtitleOffset + measureTextHeight(pdf, pdf.subtitle, subtitleStyle, width);
 
     drawBackdrop(pdf, blockWidth, blockHeight);
     drawLogo(pdf, x + width + PADDING, y);
     drawTextLine(pdf, pdf.author, authorStyle, { x, y, width });
-    drawTextLine(pdf, pdf.title, titleStyle, { x, y: y + TITLE_OFFSET, width });
-    drawText(pdf, pdf.subtitle, subtitleStyle, { x, y: y + SUBTITLE_OFFSET, width });
+    drawText(pdf, pdf.title, titleStyle, { x, y: y + TITLE_OFFSET, width });
+    drawText(pdf, pdf.subtitle, subtitleStyle, { x, y: y + subtitleOffset, width });
     pdf.document.y = TOP + blockHeight + spacing.lg;
 }

@@ -1,4 +1,5 @@
 import { drawFactGrid, measureFactGrid } from '../../../exports/pdf/blocks.js';
+import { CHIP_HEIGHT, drawChips } from '../../../exports/pdf/chips.js';
 import { drawRule, ensureSpace, getContentWidth } from '../../../exports/pdf/document.js';
 import { buildPhotoFigure, drawPhotoGrid, measurePhotoGrid } from '../../../exports/pdf/photoGrid.js';
 import {
@@ -9,8 +10,8 @@ import {
     measureTextHeight,
 } from '../../../exports/pdf/text.js';
 import { colors, fonts, margins, RADIUS, spacing, textStyles, tones } from '../../../exports/pdf/theme.js';
-import { CHIP_HEIGHT, drawChips, PRIORITY_TONES, STATUS_TONES } from './chips.js';
 import { buildExcerptFigure } from './plans.js';
+import { PRIORITY_TONES, STATUS_TONES } from './tones.js';
 
 const FACT_COLUMN_COUNT = 4;
 const BADGE = { width: 44, height: 36, textOffset: 10 };

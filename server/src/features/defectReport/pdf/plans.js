@@ -1,10 +1,11 @@
 import { DEFECT_STATUSES } from '@chalkline/domain/defects';
 import { drawSectionHeading } from '../../../exports/pdf/blocks.js';
+import { CHIP_HEIGHT, drawChips } from '../../../exports/pdf/chips.js';
 import { addPage, getContentWidth, getRemainingHeight } from '../../../exports/pdf/document.js';
 import { drawFrame, drawMissingImage, fitSize } from '../../../exports/pdf/photoGrid.js';
 import { drawTextLine, measureTextWidth } from '../../../exports/pdf/text.js';
 import { colors, margins, spacing, textStyles } from '../../../exports/pdf/theme.js';
-import { CHIP_HEIGHT, drawChips, STATUS_TONES } from './chips.js';
+import { STATUS_TONES } from './tones.js';
 
 // About 250 dpi across a landscape page.
 export const PLAN_EDGE_PX = 2600;

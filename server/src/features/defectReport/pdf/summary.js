@@ -5,7 +5,7 @@ import { drawTable } from '../../../exports/pdf/table.js';
 import { drawParagraph, drawText, drawTextLine } from '../../../exports/pdf/text.js';
 import { RADIUS, spacing, textStyles, tones } from '../../../exports/pdf/theme.js';
 import { drawTitleBlock } from '../../../exports/pdf/titleBlock.js';
-import { PRIORITY_TONES, STATUS_TONES } from './chips.js';
+import { PRIORITY_TONES, STATUS_TONES } from './tones.js';
 
 const FACT_COLUMN_COUNT = 4;
 const TILE_HEIGHT = 58;

@@ -1,14 +1,7 @@
-import { drawTextLine, measureTextWidth } from '../../../exports/pdf/text.js';
-import { spacing, textStyles, tones } from '../../../exports/pdf/theme.js';
+import { drawTextLine, measureTextWidth } from './text.js';
+import { spacing, textStyles } from './theme.js';
 
 export const CHIP_HEIGHT = 16;
-export const STATUS_TONES = {
-    open: tones.blue,
-    in_progress: tones.violet,
-    ready_for_check: tones.teal,
-    closed: tones.green,
-};
-export const PRIORITY_TONES = { low: tones.gray, medium: tones.amber, high: tones.orange, critical: tones.red };
 
 const TEXT_OFFSET = 2;
 
