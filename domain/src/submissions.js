@@ -3,6 +3,8 @@ import { MAX_PHOTO_COUNT, MAX_TEXT_LENGTH } from './limits.js';
 import { parseDecimal } from './numbers.js';
 import { createIdListSchema, createTextSchema, dateSchema, idSchema } from './validation.js';
 
+const MEDIA_TYPES = ['photo', 'signature'];
+
 export const submissionCreateSchema = z.object({
     templateId: idSchema,
     templateVersion: z.int32().min(1),
@@ -31,7 +33,11 @@ function createFilledAnswerSchema(field, mediaKeySchema) {
         checkbox: () => z.boolean(),
         select: () => z.enum(field.options),
         date: () => dateSchema,
-        photo: () => z.array(mediaKeySchema).max(MAX_PHOTO_COUNT),
+        photo: () =>
+            z
+                .array(mediaKeySchema)
+                .max(MAX_PHOTO_COUNT)
+                .transform((keys) => [...new Set(keys)]),
         signature: () => mediaKeySchema,
     };
     return schemas[field.type]();
@@ -51,16 +57,41 @@ export function createAnswersSchema(fields, mediaKeySchema = idSchema) {
     return z.object(Object.fromEntries(fields.map((field) => [field.key, createAnswerSchema(field, mediaKeySchema)])));
 }
 
-function listAnswers({ fields, values }, type) {
-    return fields.filter((field) => field.type === type).flatMap(({ key }) => values[key] ?? []);
+/** Returns each field of the submission with its `value`. */
+export function listAnswers({ fields, values }) {
+    return fields.map((field) => ({ ...field, value: values[field.key] }));
+}
+
+/** Returns the photos and the signature that were added beyond the template's fields, in the shape of answers. */
+export function listAttachments({ photoKeys, signatureKey }) {
+    return [
+        { key: 'photos', type: 'photo', value: photoKeys },
+        { key: 'signature', type: 'signature', value: signatureKey },
+    ].filter(({ value }) => isFilled(value));
+}
+
+/** Counts the filled fields other than photos and signatures. */
+export function countAnswers(submission) {
+    return listAnswers(submission).filter(({ type, value }) => !MEDIA_TYPES.includes(type) && isFilled(value)).length;
+}
+
+/** A required signature was there on submit, so only the deletion of its author's data can have removed it. */
+export function isSignatureErased({ type, required, value }) {
+    return type === 'signature' && Boolean(required) && !value;
+}
+
+function listMediaKeys(submission, type) {
+    return [...listAnswers(submission), ...listAttachments(submission)]
+        .filter((answer) => answer.type === type)
+        .flatMap(({ value }) => value ?? []);
 }
 
 export function listPhotoKeys(submission) {
-    return [...listAnswers(submission, 'photo'), ...submission.photoKeys];
+    return listMediaKeys(submission, 'photo');
 }
 
 export function listSignatureKeys(submission) {
-    return [...listAnswers(submission, 'signature'), submission.signatureKey].filter(Boolean);
+    return listMediaKeys(submission, 'signature');
 }
 
 export function clearSignatures(submission) {
