@@ -1,1 +1,5 @@
-export const submissionRoutes = [];
+import { SubmissionScreen } from './SubmissionScreen';
+
+export const submissionRoutes = [
+    { name: 'Submission', path: 'submissions/:submissionId', component: SubmissionScreen },
+];

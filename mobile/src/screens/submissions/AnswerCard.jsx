@@ -1,0 +1,98 @@
+import { isFilled, isSignatureErased } from '@chalkline/domain/submissions';
+import { Fragment, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { fitContainer } from 'react-native-zoom-toolkit';
+import { AppText } from '../../components/AppText';
+import { Card } from '../../components/Card';
+import { Divider } from '../../components/Divider';
+import { IconText } from '../../components/IconText';
+import { Photo } from '../../components/photos/Photo';
+import { PhotoGrid } from '../../components/photos/PhotoGrid';
+import { SectionHeader } from '../../components/SectionHeader';
+import { colors, radii, spacing, tones } from '../../constants/theme';
+import { useFormatters } from '../../hooks/useFormatters';
+
+const SIGNATURE_FRAME = { width: 240, height: 96 };
+
+function SignatureImage({ storageKey, label }) {
+    const [aspectRatio, setAspectRatio] = useState(SIGNATURE_FRAME.width / SIGNATURE_FRAME.height);
+    return (
+        <View accessible role="img" aria-label={label} style={styles.signatureBox}>
+            <Photo
+                photo={{ storageKey }}
+                variant="preview"
+                placeholderIcon="pen-tool"
+                onLoad={({ source }) => setAspectRatio(source.width / source.height)}
+                style={[styles.signature, fitContainer(aspectRatio, SIGNATURE_FRAME)]}
+            />
+        </View>
+    );
+}
+
+function AnswerValue({ answer }) {
+    const { t } = useTranslation();
+    const { formatDate, formatNumber } = useFormatters();
+    const { type, label, value } = answer;
+
+    if (type === 'checkbox') {
+        return (
+            <IconText
+                variant="body"
+                icon={value ? 'check-square' : 'square'}
+                color={colors.text}
+                iconColor={value ? tones.green.text : colors.secondaryText}
+            >
+                {value ? t('submissions.yes') : t('submissions.no')}
+            </IconText>
+        );
+    }
+    if (!isFilled(value)) {
+        const text = isSignatureErased(answer) ? t('submissions.signatureErased') : t('submissions.noAnswer');
+        return <AppText secondary>{text}</AppText>;
+    }
+    switch (type) {
+        case 'photo':
+            return <PhotoGrid photos={value.map((storageKey) => ({ storageKey }))} />;
+        case 'signature':
+            return <SignatureImage storageKey={value} label={`${label}: ${t('submissions.signed')}`} />;
+        case 'number':
+            return <AppText selectable>{formatNumber(value, { maximumFractionDigits: 10 })}</AppText>;
+        case 'date':
+            return <AppText selectable>{formatDate(value, 'dayMonthYear')}</AppText>;
+        default:
+            return <AppText selectable>{value}</AppText>;
+    }
+}
+
+/** Each of `answers` is a field with its `value`. */
+export function AnswerCard({ title, answers }) {
+    return (
+        <Card>
+            <SectionHeader title={title} />
+            {answers.map((answer, index) => (
+                <Fragment key={answer.key}>
+                    {index > 0 && <Divider />}
+                    <View style={styles.answer}>
+                        <AppText variant="chip" secondary>
+                            {answer.label}
+                        </AppText>
+                        <AnswerValue answer={answer} />
+                    </View>
+                </Fragment>
+            ))}
+        </Card>
+    );
+}
+
+const styles = StyleSheet.create({
+    answer: { gap: spacing.xs },
+    signatureBox: {
+        alignItems: 'center',
+        padding: spacing.sm,
+        borderRadius: radii.input,
+        borderWidth: 1,
+        borderColor: colors.divider,
+    },
+    signature: { borderRadius: 0, backgroundColor: colors.card },
+});
