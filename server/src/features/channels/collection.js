@@ -1,4 +1,5 @@
 import { VISIBLE_CHANNELS_SQL } from './queries.js';
+import { getChannelAudience } from './service.js';
 
 export const channels = {
     name: 'channels',
@@ -6,4 +7,5 @@ export const channels = {
     visibleRecordsSql: VISIBLE_CHANNELS_SQL,
     projectField: 'projectId',
     filterFields: ['projectId'],
+    getAudience: getChannelAudience,
 };
