@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 import { countUnreadMessages, findChannel, listChannels } from '../storage/queries/channels';
+import { findLatestAnchor } from '../storage/queries/messages';
 import { useRecordQuery } from './useRecords';
 import { useWorkspace } from './useWorkspace';
 
@@ -32,7 +33,7 @@ export function useUnreadMessageCount() {
 }
 
 export function useChannelWrites() {
-    const { saveWrites } = useWorkspace();
+    const { records, saveWrites } = useWorkspace();
 
     return useMemo(() => {
         function updateState({ id, projectId }, payload) {
@@ -43,13 +44,18 @@ export function useChannelWrites() {
             ]);
         }
 
-        return {
-            async markRead(channel, sentAt) {
-                if (sentAt > (channel.lastReadAt ?? '')) {
-                    await updateState(channel, { lastReadAt: sentAt });
-                }
-            },
-            setMuted: (channel, muted) => updateState(channel, { muted }),
-        };
-    }, [saveWrites]);
+        async function markRead(channel, sentAt) {
+            if (sentAt > (channel.lastReadAt ?? '')) {
+                await updateState(channel, { lastReadAt: sentAt });
+            }
+        }
+
+        // Not up to `lastMessage`: the time of an unsent one would also cover messages that have yet to be pulled.
+        async function markAllRead(channel) {
+            const { sentAt } = await findLatestAnchor(records, { channelId: channel.id });
+            await markRead(channel, sentAt);
+        }
+
+        return { markRead, markAllRead, setMuted: (channel, muted) => updateState(channel, { muted }) };
+    }, [records, saveWrites]);
 }

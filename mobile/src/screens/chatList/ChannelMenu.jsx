@@ -5,13 +5,13 @@ import { useErrorHandler } from '../../hooks/useErrorHandler';
 
 export function ChannelMenu({ channel, onClose }) {
     const { t } = useTranslation();
-    const { markRead, setMuted } = useChannelWrites();
+    const { markAllRead, setMuted } = useChannelWrites();
     const handleError = useErrorHandler();
     const options = [
         channel.unreadCount > 0 && {
             icon: 'check',
             title: t('chatList.markRead'),
-            onPress: () => markRead(channel, channel.lastMessage.sentAt).catch(handleError),
+            onPress: () => markAllRead(channel).catch(handleError),
         },
         {
             icon: channel.muted ? 'bell' : 'bell-off',
