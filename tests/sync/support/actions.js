@@ -70,7 +70,7 @@ export async function buildDocumentWrite(phone, project, extension = 'txt') {
     return { ...buildCreateWrite('fileItems', payload), mediaKeys: [storageKey] };
 }
 
-function renderWorkspaceHook(phone, useHook) {
+export function renderWorkspaceHook(phone, useHook) {
     const wrapper = ({ children }) => createElement(WorkspaceContext, { value: phone.getWorkspace() }, children);
     return renderHook(useHook, { wrapper }).result.current;
 }
