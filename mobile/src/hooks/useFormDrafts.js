@@ -1,7 +1,13 @@
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useCallback, useId } from 'react';
-import { findTemplateVersion, getFormDraftName, listFormDrafts, loadFormDraft } from '../storage/formDrafts';
+import {
+    duplicateUnsentPhotos,
+    findTemplateVersion,
+    getFormDraftName,
+    listFormDrafts,
+    loadFormDraft,
+} from '../storage/formDrafts';
 import { useRecordQuery } from './useRecords';
 import { useServices } from './useRuntime';
 import { useWorkspace } from './useWorkspace';
@@ -55,7 +61,8 @@ export function useRemoveFormDraft() {
 
 /** The ways into the FillForm screen. */
 export function useFormNavigation() {
-    const { drafts, serverClock } = useWorkspace();
+    const workspace = useWorkspace();
+    const { drafts, serverClock } = workspace;
     const { createId } = useServices();
     const navigation = useNavigation();
 
@@ -67,12 +74,14 @@ export function useFormNavigation() {
         navigation.navigate('FillForm', { submissionId, templateId: template.id });
     }
 
-    async function startPrefilledForm(template, { baseValues, values }) {
+    /** `buildDraft(submission)` returns the new draft's `{ baseValues, values }`. */
+    async function startCopy(submission, template, buildDraft) {
+        const { baseValues, values } = buildDraft(await duplicateUnsentPhotos(workspace, submission));
         const metadata = { submissionId: createId(), template };
         const savedAt = serverClock.getTimestamp();
         await drafts.saveDraft(getFormDraftName(metadata.submissionId), { baseValues, values, metadata, savedAt });
         openDraft(metadata);
     }
 
-    return { startForm, openDraft, startPrefilledForm };
+    return { startForm, openDraft, startCopy };
 }

@@ -1,6 +1,8 @@
+import { listPhotoKeys } from '@chalkline/domain/submissions';
 import { listProjects } from './queries/projects';
 import { findSyncedTemplate } from './queries/submissions';
 import { findOpenEntry } from './queries/timeEntries';
+import { isLocalKey } from './unsentMedia';
 
 const NAME_PREFIX = 'submission/';
 
@@ -51,4 +53,14 @@ export async function loadFormDraft(workspace, { submissionId, templateId, proje
         // A draft outlives its submission if the app is killed between saving one and removing the other.
         isSubmitted: Boolean(await workspace.records.findRecord('submissions', submissionId)),
     };
+}
+
+/** Returns `submission` with a new file for each unsent photo, because sending the original moves its files away. */
+export async function duplicateUnsentPhotos({ unsentMedia, mediaCache }, submission) {
+    const newKeys = new Map();
+    for (const storageKey of listPhotoKeys(submission).filter(isLocalKey)) {
+        const uri = await mediaCache.loadUri({ storageKey, variant: 'original' });
+        newKeys.set(storageKey, (await unsentMedia.importFile(uri, 'jpg')).storageKey);
+    }
+    return JSON.parse(JSON.stringify(submission, (key, value) => newKeys.get(value) ?? value));
 }

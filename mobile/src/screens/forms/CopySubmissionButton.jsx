@@ -6,32 +6,25 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { useFormNavigation, useTemplateVersion } from '../../hooks/useFormDrafts';
 import { buildCopiedValues, buildEmptyValues } from './formValues';
 
-/** Copies the user's own rejected `submission` into a new draft on the template's current version. */
+/** Copies the user's own rejected or refused `submission` into a new draft on the template's current version. */
 export function CopySubmissionButton({ submission }) {
     const { t } = useTranslation();
     const navigation = useNavigation();
     const { formatNumber } = useFormatters();
-    const { startPrefilledForm } = useFormNavigation();
+    const { startCopy } = useFormNavigation();
     const { data: template } = useTemplateVersion(submission.templateId);
 
     const copy = useAction(async () => {
         // A second tap can land while the draft opens.
         if (navigation.isFocused()) {
-            await startPrefilledForm(template, {
-                baseValues: buildEmptyValues(template.fields, submission.projectId),
-                values: buildCopiedValues(submission, template.fields, formatNumber),
-            });
+            await startCopy(submission, template, (source) => ({
+                baseValues: buildEmptyValues(template.fields, source.projectId),
+                values: buildCopiedValues(source, template.fields, formatNumber),
+            }));
         }
     });
 
     return (
-        <Button
-            icon="copy"
-            label={t('forms.copy')}
-            // The photos of an unsent submission have local keys, which only that submission can upload.
-            disabled={!template || Boolean(submission.syncState)}
-            isBusy={copy.isPending}
-            onPress={copy.run}
-        />
+        <Button icon="copy" label={t('forms.copy')} disabled={!template} isBusy={copy.isPending} onPress={copy.run} />
     );
 }

@@ -32,7 +32,7 @@ function DraftCard({ draft: { metadata, values, savedAt } }) {
                 style={styles.card}
             >
                 <View style={styles.row}>
-                    <IconTile icon="edit-3" tone="violet" />
+                    <IconTile icon="edit-3" tone="amber" />
                     <View style={styles.text}>
                         <AppText variant="cardTitle" numberOfLines={2}>
                             {template.name}
