@@ -1,11 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { submitForm } from '@chalkline/mobile/src/hooks/submissionWrites';
-import { loadFormDraft } from '@chalkline/mobile/src/storage/formDrafts';
+import { duplicateUnsentPhotos, loadFormDraft } from '@chalkline/mobile/src/storage/formDrafts';
 import { listSubmissions } from '@chalkline/mobile/src/storage/queries/submissions';
 import { createSite } from '@chalkline/server/test/support/fixtures';
 import { createSignedInPhone } from '../support/phone';
 import { server } from '../support/server';
 import { createSignaturePng } from '../support/SignaturePad';
+import { createDataUri, demoPhotoUris } from '../support/testMedia';
 import { findRecord, listErrorCodes } from './support/inspection';
 
 const NOTES = { key: 'notes', label: 'Notes', type: 'text', required: false, options: [] };
@@ -89,6 +90,22 @@ describe('submitting', () => {
         await submitDraft(phone, draft);
 
         expect(phone.listUnsentChanges()).toEqual([]);
+    });
+
+    test('the copy of an unsent form keeps its photo after the original was sent', async () => {
+        const phone = await createOfflinePhone(site.worker);
+        jest.spyOn(phone.files, 'getUri').mockImplementation(async (path) => createDataUri(phone.disk.get(path)));
+        const { storageKey } = await phone.getWorkspace().unsentMedia.importPhoto(demoPhotoUris[0]);
+        const draft = await startDraft(phone);
+        await submitDraft(phone, draft, { photoKeys: [storageKey] });
+        const original = await findRecord(phone, 'submissions', draft.metadata.submissionId);
+        const { photoKeys } = await duplicateUnsentPhotos(phone.getWorkspace(), original);
+        await reconnectPhone(phone);
+
+        await submitDraft(phone, await startDraft(phone), { photoKeys });
+        await phone.syncNow();
+
+        expect(await site.lead.listRecords('/submissions')).toHaveLength(2);
     });
 });
 
