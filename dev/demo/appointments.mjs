@@ -74,7 +74,21 @@ function getWorkdayTime([workdayOffset, time]) {
     return getDemoTime(differenceInCalendarDays(addBusinessDays(today, workdayOffset), today), time);
 }
 
+async function markInvitationsRead(people) {
+    for (const person of Object.values(people)) {
+        const { rows } = await person.context.pool.query(
+            `SELECT id FROM notifications WHERE user_id = $1 AND type = 'appointment_created'`,
+            [person.id],
+        );
+        for (const { id } of rows) {
+            await person.updateRecord('notifications', id, { readAt: new Date().toISOString() });
+        }
+    }
+}
+
 export async function seedAppointments({ people, projects }) {
+    const { tobias } = people;
+
     function createAppointment({ project: projectName, start, end, attendees = [], ...values }) {
         const project = projects[projectName];
         const lead = Object.values(people).find(({ id }) => id === project.leadId);
@@ -91,7 +105,6 @@ export async function seedAppointments({ people, projects }) {
         await createAppointment(appointment);
     }
 
-    const { tobias } = people;
     const movedAppointment = await createAppointment(MOVED_APPOINTMENT);
     await tobias.updateRecord('appointments', movedAppointment.id, {
         startsAt: getWorkdayTime([1, '11:00']),
@@ -99,4 +112,5 @@ export async function seedAppointments({ people, projects }) {
     });
     const { id: docId } = await createAppointment(CANCELLED_APPOINTMENT);
     await applySingleWrite(tobias.context, tobias.session, { op: 'delete', collection: 'appointments', docId });
+    await markInvitationsRead(people);
 }

@@ -1,5 +1,6 @@
 import { hasFields, pickChangedFields } from '@chalkline/domain/changes';
-import { addDaysToDate, getInstant, getLocalDate } from '@chalkline/domain/dates';
+import { getLocalDate } from '@chalkline/domain/dates';
+import { getPeriodInstants } from '@chalkline/domain/periods';
 import { findAppointmentState, listAppointments, listDayAppointments } from '../storage/queries/appointments';
 import { useNow } from './useNow';
 import { usePagedRecordQuery, useRecordQuery } from './useRecords';
@@ -8,10 +9,8 @@ import { useCurrentUser, useOrganization, useWorkspace } from './useWorkspace';
 function useTodayRange() {
     const { timeZone } = useOrganization();
     const today = getLocalDate(useNow(), timeZone);
-    return {
-        dayStart: getInstant(today, '00:00', timeZone),
-        dayEnd: getInstant(addDaysToDate(today, 1), '00:00', timeZone),
-    };
+    const { start, end } = getPeriodInstants({ from: today, to: today }, timeZone);
+    return { dayStart: start, dayEnd: end };
 }
 
 /** `period` is 'upcoming', which includes all of today, or 'past'. Without `projectId`, it covers all projects. */

@@ -30,12 +30,15 @@ export function useNotificationWrites() {
     const { push } = useServices();
     const { records, serverClock, saveWrites } = useWorkspace();
 
+    function buildReadWrite({ id, createdAt }) {
+        // A read mark never predates its notification, even if the corrected clock lags.
+        const readAt = new Date(Math.max(serverClock.now(), Date.parse(createdAt))).toISOString();
+        return { op: 'update', collection: 'notifications', docId: id, payload: { readAt } };
+    }
+
     async function saveReadMarks(notifications) {
-        const payload = { readAt: serverClock.getTimestamp() };
         if (notifications.length > 0) {
-            await saveWrites(
-                notifications.map(({ id }) => ({ op: 'update', collection: 'notifications', docId: id, payload })),
-            );
+            await saveWrites(notifications.map(buildReadWrite));
         }
     }
 

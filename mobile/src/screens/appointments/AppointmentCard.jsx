@@ -43,7 +43,8 @@ export function AppointmentCard({ appointment, showsProject, showsDate }) {
         firstDate === lastDate
             ? [formatTime(appointment.startsAt), formatTime(appointment.endsAt)]
             : [formatDate(firstDate), formatDate(lastDate)];
-    const details = [showsDate && formatRelativeDate(firstDate), showsProject && project?.name, describeProgress()];
+    // The project comes last, because a long name is cut off.
+    const details = [showsDate && formatRelativeDate(firstDate), describeProgress(), showsProject && project?.name];
     const attendees = project ? listAttendeeIds(appointment, project).map(getUser) : [];
 
     return (

@@ -10,7 +10,6 @@ import { spacing } from '../../constants/theme';
 import { useDismissal } from '../../hooks/useDismissal';
 import { useProjects } from '../../hooks/useProjects';
 import { useUsers } from '../../hooks/useUsers';
-import { useOrganization } from '../../hooks/useWorkspace';
 
 function StepRow({ step: { name, icon, routeName, isDone } }) {
     const { t } = useTranslation();
@@ -32,7 +31,6 @@ function StepRow({ step: { name, icon, routeName, isDone } }) {
 /** Guides the admin of a new organization until it has a project and a second user. */
 export function FirstStepsCard() {
     const { t } = useTranslation();
-    const organization = useOrganization();
     const { data: projects } = useProjects();
     const { data: users } = useUsers();
     const { isVisible, dismissHint } = useDismissal('firstSteps');
@@ -51,7 +49,7 @@ export function FirstStepsCard() {
         <Card lead style={styles.card}>
             <View>
                 <SectionHeader
-                    title={t('home.firstSteps.title', { name: organization.name })}
+                    title={t('home.firstSteps.title')}
                     actionLabel={t('home.firstSteps.hide')}
                     onAction={hasProject ? dismissHint : undefined}
                 />

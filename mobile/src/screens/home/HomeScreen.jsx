@@ -23,6 +23,7 @@ import { PermissionCard } from '../notifications/PermissionCard';
 import { FirstStepsCard } from './FirstStepsCard';
 import { HomeHeader } from './HomeHeader';
 import { NoProjectCard } from './NoProjectCard';
+import { UnreachableCard } from './UnreachableCard';
 
 function PermissionHint() {
     const { permission, requestPermission } = useNotificationPermission();
@@ -50,9 +51,14 @@ function HomeSections() {
     const hasSynced = useSyncState((state) => state.lastSyncAt !== null);
     const { data: projects } = useProjects();
     const { data: openEntry } = useOpenEntry();
-
+    const isUnreachable = useSyncState((state) => !state.isOnline || state.lastError !== null);
     // A user who was removed from their last project must still be able to clock out.
-    if (hasSynced && projects?.length === 0 && !openEntry) {
+    const isEmpty = projects?.length === 0 && !openEntry;
+
+    if (isEmpty && !hasSynced && isUnreachable) {
+        return <UnreachableCard />;
+    }
+    if (isEmpty && hasSynced) {
         return (
             <>
                 {isAdmin(user) ? <FirstStepsCard /> : <NoProjectCard />}

@@ -43,7 +43,10 @@ export function NotificationCard({ notification, onPress }) {
             onPress={onPress}
             style={styles.card}
         >
-            <IconTile icon={icon} tone={isUnread ? tone : 'gray'} />
+            <View>
+                <IconTile icon={icon} tone={isUnread ? tone : 'gray'} />
+                {isUnread && <View style={styles.unreadDot} />}
+            </View>
             <View style={styles.content}>
                 <AppText variant={isUnread ? 'label' : 'body'}>{title}</AppText>
                 <AppText secondary={!isUnread} numberOfLines={2}>
@@ -53,7 +56,6 @@ export function NotificationCard({ notification, onPress }) {
                     {details}
                 </AppText>
             </View>
-            <View style={[styles.dot, isUnread && styles.unreadDot]} />
         </Card>
     );
 }
@@ -61,6 +63,15 @@ export function NotificationCard({ notification, onPress }) {
 const styles = StyleSheet.create({
     card: { flexDirection: 'row', padding: spacing.md },
     content: { flex: 1, gap: 2 },
-    dot: { width: 10, height: 10, marginTop: 5, borderRadius: radii.pill },
-    unreadDot: { backgroundColor: colors.action },
+    unreadDot: {
+        position: 'absolute',
+        top: -4,
+        right: -4,
+        width: 14,
+        height: 14,
+        borderRadius: radii.pill,
+        borderWidth: 2,
+        borderColor: colors.card,
+        backgroundColor: colors.badge,
+    },
 });
