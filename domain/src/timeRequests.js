@@ -9,10 +9,12 @@ const MINUTE_MS = 60_000;
 export const TIME_REQUEST_TYPES = ['correction', 'missing', 'absence'];
 export const ABSENCE_TYPES = ['vacation', 'sick', 'weather', 'other'];
 
+export const reasonSchema = createTextSchema(MAX_TEXT_LENGTH).default('');
+
 const commonFields = {
     proposedStart: timestampSchema,
     proposedEnd: timestampSchema,
-    reason: createTextSchema(MAX_TEXT_LENGTH).default(''),
+    reason: reasonSchema,
 };
 
 const timeRequestSchema = z.discriminatedUnion('type', [

@@ -1,4 +1,11 @@
-import { findRequestGroup, listEntryRequests, listUserRequestGroups } from '../storage/queries/timeRequests';
+import { keepPreviousData } from '@tanstack/react-query';
+import {
+    findRequestGroup,
+    findRequestOptions,
+    listEntryRequests,
+    listUserRequestGroups,
+    previewRequests,
+} from '../storage/queries/timeRequests';
 import { usePagedRecordQuery, useRecordQuery } from './useRecords';
 import { useWorkspace } from './useWorkspace';
 
@@ -31,5 +38,26 @@ export function useEntryRequests(entryIds) {
         collections: ['timeRequests'],
         read: listEntryRequests,
         params: { entryIds },
+    });
+}
+
+export function useRequestOptions(entryId) {
+    return useRecordQuery({
+        name: 'requestOptions',
+        collections: ['timeEntries', 'projects'],
+        read: findRequestOptions,
+        params: { userId: useWorkspace().userId, entryId },
+    });
+}
+
+/** `data` is the group that the unsaved `payloads` would form. */
+export function useRequestPreview(payloads) {
+    const workspace = useWorkspace();
+    return useRecordQuery({
+        name: 'requestPreview',
+        collections: ['timeEntries'],
+        read: (_records, params) => previewRequests(workspace, params),
+        params: { userId: workspace.userId, payloads },
+        placeholderData: keepPreviousData,
     });
 }

@@ -1,1 +1,3 @@
-export const approvalRoutes = [];
+import { ApprovalsScreen } from './ApprovalsScreen';
+
+export const approvalRoutes = [{ name: 'Approvals', path: 'approvals', component: ApprovalsScreen }];

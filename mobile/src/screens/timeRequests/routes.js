@@ -1,1 +1,7 @@
-export const timeRequestRoutes = [];
+import { RequestDetailScreen } from './RequestDetailScreen';
+import { RequestFormScreen } from './RequestFormScreen';
+
+export const timeRequestRoutes = [
+    { name: 'TimeRequest', component: RequestFormScreen },
+    { name: 'TimeRequestDetail', path: 'time-requests/:requestId', component: RequestDetailScreen },
+];

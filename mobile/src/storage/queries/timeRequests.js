@@ -1,5 +1,11 @@
-import { buildProposedEntry, findOverlappingEntry } from '@chalkline/domain/timeRequests';
+import {
+    buildProposedEntry,
+    findOverlappingEntry,
+    getAlignedStart,
+    TIME_REQUEST_DEFAULTS,
+} from '@chalkline/domain/timeRequests';
 import { subDays } from 'date-fns/subDays';
+import { listProjects } from './projects';
 import { findEntry, listUserEntries } from './timeEntries';
 
 export const TIME_REQUEST_INDEXES = [
@@ -19,6 +25,7 @@ export const TIME_REQUEST_INDEXES = [
 
 // An entry whose clock-out was forgotten can span several days.
 const OVERLAP_SEARCH_DAYS = 7;
+const RECENT_ENTRY_COUNT = 30;
 
 // The days of one absence form a group. A day whose decision was refused has another status, and so splits off.
 const SAME_GROUP_SQL = `
@@ -44,29 +51,41 @@ function listGroupRequests(records, request) {
 }
 
 /** Lists the user's entries that can overlap `proposedEntries`, which are sorted by their start. */
-export async function listNearbyEntries(storage, proposedEntries) {
+async function listNearbyEntries(storage, proposedEntries) {
     const [{ userId, clockIn }] = proposedEntries;
     const start = subDays(new Date(clockIn), OVERLAP_SEARCH_DAYS).toISOString();
     const entries = await listUserEntries(storage, { userId, start, end: proposedEntries.at(-1).clockOut });
     return entries.filter(({ refusal }) => !refusal);
 }
 
-export function findFirstOverlap(proposedEntries, entries) {
-    return proposedEntries.map((proposedEntry) => findOverlappingEntry(proposedEntry, entries)).find(Boolean) ?? null;
-}
-
 /**
  * A group holds its `requests` by day, their `proposedEntries`, the `correctedEntry` of a correction, and the
  * `overlappingEntry` that blocks a pending request. The last two can be null.
  */
+async function buildRequestGroup(storage, requests) {
+    const [{ id, type, entryId, status }] = requests;
+    const correctedEntry = type === 'correction' ? await findEntry(storage, { entryId }) : null;
+    const proposedEntries = requests.map((request) => buildProposedEntry(request, correctedEntry));
+    const nearbyEntries = status === 'pending' ? await listNearbyEntries(storage, proposedEntries) : [];
+    const overlappingEntry = proposedEntries.map((entry) => findOverlappingEntry(entry, nearbyEntries)).find(Boolean);
+    return { id, requests, proposedEntries, correctedEntry, overlappingEntry: overlappingEntry ?? null };
+}
+
 async function loadRequestGroup(storage, request) {
-    const groupRequests = request.groupId ? await listGroupRequests(storage.records, request) : [];
-    const requests = groupRequests.length > 0 ? groupRequests : [request];
-    const correctedEntry = request.type === 'correction' ? await findEntry(storage, request) : null;
-    const proposedEntries = requests.map((member) => buildProposedEntry(member, correctedEntry));
-    const nearbyEntries = request.status === 'pending' ? await listNearbyEntries(storage, proposedEntries) : [];
-    const overlappingEntry = findFirstOverlap(proposedEntries, nearbyEntries);
-    return { id: request.id, requests, proposedEntries, correctedEntry, overlappingEntry };
+    const requests = request.groupId ? await listGroupRequests(storage.records, request) : [];
+    return buildRequestGroup(storage, requests.length > 0 ? requests : [request]);
+}
+
+/** Returns the group that the unsaved `payloads` would form, with each start aligned to the preceding entry. */
+export async function previewRequests(storage, { userId, payloads }) {
+    const requests = payloads.map((payload) => ({ ...TIME_REQUEST_DEFAULTS, ...payload, userId }));
+    const { proposedEntries } = await buildRequestGroup(storage, requests);
+    const nearbyEntries = await listNearbyEntries(storage, proposedEntries);
+    const alignedRequests = requests.map((request, index) => ({
+        ...request,
+        proposedStart: getAlignedStart(proposedEntries[index], nearbyEntries),
+    }));
+    return buildRequestGroup(storage, alignedRequests);
 }
 
 export async function selectRequestGroups(storage, clausesSql, parameters) {
@@ -94,4 +113,23 @@ export function listEntryRequests(records, { entryIds }) {
          ORDER BY data ->> 'createdAt' DESC`,
         [JSON.stringify(entryIds)],
     );
+}
+
+/**
+ * Returns what the request form offers: the user's `projects`, and their latest closed `entries`, or only the entry
+ * `entryId`. Returns null if that entry is not theirs.
+ */
+export async function findRequestOptions(records, { userId, entryId }) {
+    const projects = await listProjects(records);
+    if (entryId) {
+        const entry = await records.findRecord('timeEntries', entryId);
+        return entry?.userId === userId ? { projects, entries: [entry] } : null;
+    }
+    const entries = await records.selectRecords(
+        `WHERE collection = 'timeEntries' AND data ->> 'userId' = ? AND data ->> 'clockOut' IS NOT NULL
+           AND sync_state IS NOT 'failed'
+         ORDER BY data ->> 'clockIn' DESC LIMIT ?`,
+        [userId, RECENT_ENTRY_COUNT],
+    );
+    return { projects, entries };
 }

@@ -1,0 +1,129 @@
+import { hasFields } from '@chalkline/domain/changes';
+import { ABSENCE_TYPES } from '@chalkline/domain/timeRequests';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Card } from '../../components/Card';
+import { CheckboxField } from '../../components/form/CheckboxField';
+import { ChoiceField } from '../../components/form/ChoiceField';
+import { DateField } from '../../components/form/DateField';
+import { SelectField } from '../../components/form/SelectField';
+import { TextField } from '../../components/form/TextField';
+import { TimeField } from '../../components/form/TimeField';
+import { spacing } from '../../constants/theme';
+import { useRequestPreview } from '../../hooks/useTimeRequests';
+import { MAX_ABSENCE_DAYS } from './absenceDates';
+import { AbsenceDaysField } from './AbsenceDaysField';
+import { EntryField } from './EntryField';
+import { OverlapWarning } from './OverlapWarning';
+import { buildPayloads, findCorrectedEntry, findFormErrors } from './requestFormValues';
+import { RequestTimes } from './RequestTimes';
+
+function ProjectField({ control, values: { type, projectId }, projects }) {
+    const { t } = useTranslation();
+    const isFormerProject = projectId !== null && !projects.some(({ id }) => id === projectId);
+    const options = [
+        isFormerProject && { value: projectId, label: t('time.formerProject') },
+        type === 'absence' && { value: null, label: t('timeRequests.noProject') },
+        ...projects.map(({ id, name }) => ({ value: id, label: name })),
+    ];
+    return (
+        <SelectField
+            control={control}
+            name="projectId"
+            icon="layers"
+            label={t('timeRequests.form.project')}
+            placeholder={t('timeRequests.form.chooseProject')}
+            hint={type === 'absence' && t('timeRequests.form.absenceProjectHint')}
+            messages={{ required: t('timeRequests.form.projectRequired') }}
+            options={options.filter(Boolean)}
+        />
+    );
+}
+
+function AbsenceFields({ control, values }) {
+    const { t } = useTranslation();
+    return (
+        <>
+            <ChoiceField
+                control={control}
+                name="absenceType"
+                label={t('timeRequests.form.absenceType')}
+                options={ABSENCE_TYPES.map((value) => ({ value, label: t(`time.absenceTypes.${value}`) }))}
+            />
+            <DateField control={control} name="date" label={t('timeRequests.form.firstDate')} />
+            <DateField
+                optional
+                control={control}
+                name="lastDate"
+                label={t('timeRequests.form.lastDate')}
+                hint={!values.lastDate && t('timeRequests.form.lastDateHint')}
+                messages={{ too_many: t('timeRequests.form.tooManyDays', { maxDays: MAX_ABSENCE_DAYS }) }}
+            />
+            <AbsenceDaysField control={control} values={values} />
+        </>
+    );
+}
+
+function TimeFields({ control, values }) {
+    const { t } = useTranslation();
+    // The placeholder of an empty field needs the full width.
+    const fieldStyle = values.endTime === null ? styles.fullWidth : styles.halfWidth;
+    return (
+        <>
+            <View style={styles.row}>
+                <TimeField control={control} name="startTime" label={t('timeRequests.form.start')} style={fieldStyle} />
+                <TimeField control={control} name="endTime" label={t('timeRequests.form.end')} style={fieldStyle} />
+            </View>
+            <CheckboxField control={control} name="endsNextDay" label={t('timeRequests.form.endsNextDay')} />
+        </>
+    );
+}
+
+function RequestPreview({ payloads }) {
+    const { data: group } = useRequestPreview(payloads);
+    return (
+        group && (
+            <Card style={styles.preview}>
+                <RequestTimes group={group} />
+                {group.overlappingEntry && <OverlapWarning entry={group.overlappingEntry} />}
+            </Card>
+        )
+    );
+}
+
+export function RequestFields({ control, values, context, onSelectEntry }) {
+    const { t } = useTranslation();
+    const { entries, projects, timeZone } = context;
+    const { type } = values;
+    const entry = findCorrectedEntry(values, entries);
+    const showsWorkDate = type === 'missing' || Boolean(entry);
+    return (
+        <>
+            {type === 'correction' && (
+                <EntryField control={control} entries={entries} selectedEntry={entry} onSelect={onSelectEntry} />
+            )}
+            {type === 'missing' && <ProjectField control={control} values={values} projects={projects} />}
+            {showsWorkDate && <DateField control={control} name="date" label={t('timeRequests.form.date')} />}
+            {type === 'absence' && <AbsenceFields control={control} values={values} />}
+            {(showsWorkDate || type === 'absence') && <TimeFields control={control} values={values} />}
+            {!hasFields(findFormErrors(values, context)) && (
+                <RequestPreview payloads={buildPayloads(values, timeZone)} />
+            )}
+            {type === 'absence' && <ProjectField control={control} values={values} projects={projects} />}
+            <TextField
+                multiline
+                control={control}
+                name="reason"
+                label={t('timeRequests.form.reason')}
+                placeholder={t(`timeRequests.form.reasonPlaceholders.${type}`)}
+            />
+        </>
+    );
+}
+
+const styles = StyleSheet.create({
+    row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
+    halfWidth: { flex: 1 },
+    fullWidth: { width: '100%' },
+    preview: { padding: spacing.md },
+});

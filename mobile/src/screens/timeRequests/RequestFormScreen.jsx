@@ -1,0 +1,129 @@
+import { TIME_REQUEST_TYPES } from '@chalkline/domain/timeRequests';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { BottomBar } from '../../components/BottomBar';
+import { Button } from '../../components/Button';
+import { DraftGate } from '../../components/form/DraftGate';
+import { FormContent } from '../../components/form/FormContent';
+import { LeaveGuard } from '../../components/form/LeaveGuard';
+import { Header } from '../../components/Header';
+import { RecordGate } from '../../components/RecordGate';
+import { Screen } from '../../components/Screen';
+import { SegmentedTabs } from '../../components/SegmentedTabs';
+import { saveTimeRequests } from '../../hooks/timeRequestWrites';
+import { useAction } from '../../hooks/useAction';
+import { useDraftForm } from '../../hooks/useDraftForm';
+import { useNewId } from '../../hooks/useNewId';
+import { useServices } from '../../hooks/useRuntime';
+import { useRequestOptions } from '../../hooks/useTimeRequests';
+import { useOrganization, useWorkspace } from '../../hooks/useWorkspace';
+import { showSuccess } from '../../utils/feedback';
+import { DraftNotice } from '../defectForm/DraftNotice';
+import { RequestFields } from './RequestFields';
+import { buildInitialValues, buildPayloads, createRequestFormSchema, getTimeValues } from './requestFormValues';
+
+/** Returns the form's values. The fields depend on each other, so a change revalidates all of them. */
+function useValidatedValues({ control, trigger, formState: { isSubmitted } }) {
+    const values = useWatch({ control });
+    const valuesKey = JSON.stringify(values);
+    useEffect(() => {
+        if (isSubmitted) {
+            trigger();
+        }
+    }, [valuesKey, isSubmitted, trigger]);
+    return values;
+}
+
+function RequestForm({ params, options, draft }) {
+    const { t } = useTranslation();
+    const navigation = useNavigation();
+    const workspace = useWorkspace();
+    const { timeZone } = useOrganization();
+    const { createId } = useServices();
+    const id = useNewId();
+    const context = { ...options, timeZone, getNow: workspace.serverClock.now };
+    const initialValues = buildInitialValues(params, context);
+    const form = useDraftForm({ draft, schema: createRequestFormSchema(context), initialValues });
+    const values = useValidatedValues(form);
+
+    function setValues(newValues) {
+        Object.entries(newValues).forEach(([name, value]) => form.setValue(name, value));
+    }
+
+    function selectEntry(entry) {
+        setValues({ entryId: entry.id, ...getTimeValues(entry.clockIn, entry.clockOut, timeZone) });
+    }
+
+    const changeType = useAction(async (type) => {
+        if (type !== values.type) {
+            const { reason } = values;
+            await form.resetDraft(buildInitialValues({ type }, context));
+            setValues({ reason });
+        }
+    });
+
+    const send = useAction(async ({ reason, ...validValues }) => {
+        const payloads = buildPayloads(validValues, timeZone).map((payload) => ({ ...payload, reason }));
+        await saveTimeRequests(workspace, { id, payloads, createId });
+        showSuccess(t('timeRequests.form.saved'));
+        await form.removeDraft();
+        if (!params.type) {
+            navigation.popTo('Tabs', { screen: 'Time', params: { section: 'requests' } });
+        } else if (navigation.isFocused()) {
+            navigation.goBack();
+        }
+    });
+
+    return (
+        <Screen>
+            <Header
+                leading="close"
+                title={t('timeRequests.title')}
+                subtitle={params.type && t(`timeRequests.types.${params.type}`)}
+            >
+                {!params.type && (
+                    <SegmentedTabs
+                        tabs={TIME_REQUEST_TYPES.map((value) => ({ value, label: t(`timeRequests.types.${value}`) }))}
+                        value={values.type}
+                        onChange={changeType.run}
+                    />
+                )}
+            </Header>
+            <FormContent key={values.type}>
+                {form.isRestored && <DraftNotice onDiscard={() => form.resetDraft(initialValues)} />}
+                <RequestFields control={form.control} values={values} context={context} onSelectEntry={selectEntry} />
+            </FormContent>
+            <BottomBar>
+                <Button
+                    icon="send"
+                    label={t('timeRequests.form.send')}
+                    isBusy={send.isPending}
+                    onPress={() => form.handleSubmit(send.run)()}
+                />
+            </BottomBar>
+            <LeaveGuard form={form} />
+        </Screen>
+    );
+}
+
+/**
+ * The route's optional `type` fixes the kind of request. `entryId`, `projectId`, `absenceType`, `proposedStart` and
+ * `proposedEnd` prefill it.
+ */
+export function RequestFormScreen({ route: { params = {} } }) {
+    const { t } = useTranslation();
+    const query = useRequestOptions(params.entryId);
+    const title = t('timeRequests.title');
+    const draftName = ['timeRequest', params.type, params.entryId ?? params.projectId].filter(Boolean).join('/');
+    return (
+        <RecordGate query={query} title={title}>
+            {(options) => (
+                <DraftGate name={draftName} title={title}>
+                    {(draft) => <RequestForm params={params} options={options} draft={draft} />}
+                </DraftGate>
+            )}
+        </RecordGate>
+    );
+}
