@@ -52,10 +52,12 @@ function RequestSummary({ group }) {
     );
 }
 
-function RequestAgainButton({ request: { type, entryId, projectId, absenceType, proposedStart, proposedEnd } }) {
+function RequestAgainButton({ group }) {
     const { t } = useTranslation();
     const navigation = useNavigation();
-    const params = { type, entryId, projectId, absenceType, proposedStart, proposedEnd };
+    const { dates } = useRequestTexts(group);
+    const [{ type, entryId, projectId, absenceType, proposedStart, proposedEnd }] = group.requests;
+    const params = { type, entryId, projectId, absenceType, proposedStart, proposedEnd, dates };
     return (
         <Button
             icon="edit-3"
@@ -92,7 +94,7 @@ function RequestDetail({ group }) {
                 <BottomBar>
                     {canDecide && <ReviewActions collection="timeRequests" ids={requests.map(({ id }) => id)} />}
                     {canWithdraw && !canDecide && <WithdrawButton requests={requests} />}
-                    {canRequestAgain && <RequestAgainButton request={request} />}
+                    {canRequestAgain && <RequestAgainButton group={group} />}
                 </BottomBar>
             )}
         </Screen>

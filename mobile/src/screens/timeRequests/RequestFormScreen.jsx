@@ -109,8 +109,8 @@ function RequestForm({ params, options, draft }) {
 }
 
 /**
- * The route's optional `type` fixes the kind of request. `entryId`, `projectId`, `absenceType`, `proposedStart` and
- * `proposedEnd` prefill it.
+ * The route's optional `type` fixes the kind of request. `entryId`, `projectId`, `absenceType`, `proposedStart`,
+ * `proposedEnd` and the `dates` of an absence prefill it.
  */
 export function RequestFormScreen({ route: { params = {} } }) {
     const { t } = useTranslation();

@@ -27,3 +27,10 @@ export function listSelectedDates({ date, lastDate, selectionByDate }) {
         ? rangeDates
         : rangeDates.filter((day) => selectionByDate[day] ?? isSelectedByDefault(day));
 }
+
+/** The inverse of `listSelectedDates`, for sorted `dates`. */
+export function getRangeValues(dates) {
+    const range = { date: dates[0], lastDate: dates.length > 1 ? dates.at(-1) : null };
+    const selectionByDate = Object.fromEntries(listRangeDates(range).map((day) => [day, dates.includes(day)]));
+    return { ...range, selectionByDate };
+}

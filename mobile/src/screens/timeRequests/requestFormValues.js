@@ -1,7 +1,7 @@
 import { addDaysToDate, countDaysBetween, getInstant, getLocalDate, getLocalTime } from '@chalkline/domain/dates';
 import { buildProposedEntry, findTimeRangeErrors, reasonSchema } from '@chalkline/domain/timeRequests';
 import { z } from 'zod';
-import { findLastDateErrorCode, listSelectedDates } from './absenceDates';
+import { findLastDateErrorCode, getRangeValues, listSelectedDates } from './absenceDates';
 
 // The `context` of these functions is `{ entries, projects, timeZone, getNow }`.
 
@@ -44,6 +44,7 @@ export function buildInitialValues(params, context) {
         ...timeValues,
         lastDate: null,
         selectionByDate: {},
+        ...(params.dates && getRangeValues(params.dates)),
         reason: '',
     };
 }

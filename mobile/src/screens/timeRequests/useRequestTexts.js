@@ -15,7 +15,7 @@ function formatDateRanges(dates, formatDate) {
         .join(', ');
 }
 
-/** Returns a request group's `title`, `dateText` and `timeText`. `dayCountText` is null for a single day. */
+/** Returns a request group's `title`, `dateText`, `timeText` and `dates`. `dayCountText` is null for a single day. */
 export function useRequestTexts({ requests, proposedEntries }) {
     const { t } = useTranslation();
     const { timeZone } = useOrganization();
@@ -29,5 +29,6 @@ export function useRequestTexts({ requests, proposedEntries }) {
         dateText: isSingleDay ? formatDate(dates[0], 'weekdayDayMonth') : formatDateRanges(dates, formatDate),
         dayCountText: isSingleDay ? null : t('timeRequests.dayCount', { count: dates.length }),
         timeText,
+        dates,
     };
 }
