@@ -13,10 +13,23 @@ const serverSchema = databaseSchema
         HOST: textSchema.default('0.0.0.0'),
         PORT: z.coerce.number('must be a port number').int().min(0).max(65535).default(8443),
         JWT_SECRET: textSchema.min(32, 'must have 32 or more characters'),
-        MEDIA_DIRECTORY: textSchema,
+        MEDIA_DIRECTORY: textSchema.optional(),
+        S3_BUCKET: textSchema.optional(),
+        S3_ENDPOINT: z.url({ protocol: /^https?$/, error: 'must be an http(s) URL' }).optional(),
+        S3_REGION: textSchema.default('us-east-1'),
+        S3_ACCESS_KEY_ID: textSchema.optional(),
+        S3_SECRET_ACCESS_KEY: textSchema.optional(),
         TLS_CERT_FILE: textSchema.optional(),
         TLS_KEY_FILE: textSchema.optional(),
         TRUST_PROXY: textSchema.optional(),
+    })
+    .refine((config) => Boolean(config.MEDIA_DIRECTORY) !== Boolean(config.S3_BUCKET), {
+        path: ['MEDIA_DIRECTORY'],
+        error: 'or S3_BUCKET must be set, but not both',
+    })
+    .refine((config) => !config.S3_BUCKET || (config.S3_ACCESS_KEY_ID && config.S3_SECRET_ACCESS_KEY), {
+        path: ['S3_ACCESS_KEY_ID'],
+        error: 'and S3_SECRET_ACCESS_KEY must both be set for S3_BUCKET',
     })
     .refine((config) => config.TLS_KEY_FILE || !config.TLS_CERT_FILE, {
         path: ['TLS_KEY_FILE'],

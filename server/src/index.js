@@ -1,9 +1,9 @@
 import { runCommand } from './cli/runCommand.js';
-import { ConfigurationError, parseVariable, readServerConfig } from './config.js';
+import { ConfigurationError, readServerConfig } from './config.js';
 import { assertDatabaseMigrated } from './db/migrate.js';
 import { createProductionTransport } from './http/transport.js';
 import { createLogger } from './logger.js';
-import { createDirectoryStore } from './media/directoryStore.js';
+import { openConfiguredStore } from './media/configuredStore.js';
 import { startServer } from './server.js';
 
 function translateListenError(error) {
@@ -14,7 +14,7 @@ function translateListenError(error) {
 await runCommand(async () => {
     const config = readServerConfig(process.env);
     const transport = createProductionTransport(config);
-    const mediaStore = parseVariable(config, 'MEDIA_DIRECTORY', createDirectoryStore);
+    const mediaStore = await openConfiguredStore(config);
     await assertDatabaseMigrated(config.DATABASE_URL);
 
     const logger = createLogger();

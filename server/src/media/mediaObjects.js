@@ -47,9 +47,14 @@ export async function storeMediaObject(mediaStore, orgId, file) {
     const mimeType = await detectMimeType(file.path);
     const image = RASTER_TYPES.includes(mimeType) ? await decodeImage(file.path) : null;
 
-    await mediaStore.putObject(getObjectName(orgId, storageKey), createReadStream(file.path));
-    for (const [variant, bytes] of Object.entries(image?.variants ?? {})) {
-        await mediaStore.putObject(getObjectName(orgId, storageKey, variant), Readable.from(bytes));
+    try {
+        await mediaStore.putObject(getObjectName(orgId, storageKey), createReadStream(file.path), file.size);
+        for (const [variant, bytes] of Object.entries(image?.variants ?? {})) {
+            await mediaStore.putObject(getObjectName(orgId, storageKey, variant), Readable.from(bytes), bytes.length);
+        }
+    } catch (error) {
+        await deleteMediaObject(mediaStore, orgId, storageKey);
+        throw error;
     }
     return { storageKey, mimeType, sizeBytes: file.size, width: image?.width ?? null, height: image?.height ?? null };
 }

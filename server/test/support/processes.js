@@ -61,41 +61,58 @@ export async function createDeployment() {
     };
 }
 
-/** Runs the production entry as a process. The fixtures accept the result in place of a test server. */
-export async function startProductionServer({ variables, headers } = {}) {
-    const deployment = await createDeployment();
-    const environment = { ...deployment.environment, ...variables };
+/** Runs the production entry as a process, and waits until it listens. */
+export async function startServerProcess(environment) {
     const { child, output, result } = spawnEntry('index.js', environment);
-    const context = { pool: createPool(environment.DATABASE_URL, errorLogger), writeQueue: createWriteQueue() };
 
     function listLogEntries() {
         const completeLines = output.stdout.split('\n').slice(0, -1);
         return completeLines.map((line) => JSON.parse(line));
     }
 
-    async function stop() {
-        child.kill('SIGTERM');
-        await result;
-        await context.pool.end();
-        await deployment.remove();
+    function endProcess(signal) {
+        child.kill(signal);
         return result;
     }
 
     const { port } = await waitUntil(() => listLogEntries().find((entry) => entry.port)).catch(async () => {
-        await stop();
+        await endProcess('SIGKILL');
         throw new Error(`The production entry did not start listening: ${output.stderr}`);
     });
     return {
         url: `${environment.TLS_CERT_FILE ? 'https' : 'http'}://127.0.0.1:${port}`,
-        certificate: await readFile(deployment.environment.TLS_CERT_FILE),
-        createOrganization: (values) => createOrganization(context, values),
+        certificate: environment.TLS_CERT_FILE ? await readFile(environment.TLS_CERT_FILE) : undefined,
         port,
+        output,
+        listLogEntries,
+        endProcess,
+    };
+}
+
+/** Runs the production entry on a deployment of its own. The fixtures accept the result in place of a test server. */
+export async function startProductionServer({ variables, headers } = {}) {
+    const deployment = await createDeployment();
+    const environment = { ...deployment.environment, ...variables };
+    let serverProcess = await startServerProcess(environment);
+    const context = { pool: createPool(environment.DATABASE_URL, errorLogger), writeQueue: createWriteQueue() };
+    return {
+        ...serverProcess,
         headers,
         environment,
         context,
-        output,
-        listLogEntries,
-        stop,
+        createOrganization: (values) => createOrganization(context, values),
+        endProcess: (signal) => serverProcess.endProcess(signal),
+
+        async restartProcess() {
+            serverProcess = await startServerProcess({ ...environment, PORT: String(serverProcess.port) });
+        },
+
+        async stop() {
+            const result = await serverProcess.endProcess('SIGTERM');
+            await context.pool.end();
+            await deployment.remove();
+            return result;
+        },
     };
 }
 

@@ -1,8 +1,8 @@
 import { getDeletionDueAt } from '@chalkline/domain/deletion';
 import { isLastAdmin } from '@chalkline/domain/permissions/users';
 import { runWriteTransaction } from '../../db/transactions.js';
+import { deleteQueuedMedia } from '../files/cleanup.js';
 import { listActiveAdmins } from '../users/queries.js';
-import { deleteQueuedMedia } from './mediaDeletions.js';
 import * as queries from './queries.js';
 import { eraseUser } from './service.js';
 

@@ -48,31 +48,3 @@ export async function deleteNotificationsAboutUser(transaction, userId) {
     );
     return rows;
 }
-
-/** Moves the user's unattached uploads, and all media that records have released, to `media_deletions`. */
-export async function queueMediaDeletions(transaction, userId) {
-    await transaction.query(
-        `WITH deleted AS (
-             DELETE FROM media_objects m
-             WHERE m.org_id = $1 AND (m.uploaded_by = $2 OR m.was_attached)
-               AND NOT EXISTS (SELECT FROM media_references r WHERE r.org_id = $1 AND r.storage_key = m.storage_key)
-             RETURNING m.org_id, m.storage_key
-         )
-         INSERT INTO media_deletions (org_id, storage_key) SELECT org_id, storage_key FROM deleted`,
-        [transaction.orgId, userId],
-    );
-}
-
-/** Runs on the pool. Without `orgId`, it lists the entries of every organization. */
-export async function listMediaDeletions(pool, orgId = null) {
-    const { rows } = await pool.query(
-        `SELECT org_id AS "orgId", storage_key AS "storageKey"
-         FROM media_deletions WHERE $1::uuid IS NULL OR org_id = $1`,
-        [orgId],
-    );
-    return rows;
-}
-
-export async function completeMediaDeletion(pool, { orgId, storageKey }) {
-    await pool.query('DELETE FROM media_deletions WHERE org_id = $1 AND storage_key = $2', [orgId, storageKey]);
-}

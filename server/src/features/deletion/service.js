@@ -2,11 +2,12 @@ import { ConflictError, ForbiddenError } from '@chalkline/domain/errors';
 import { canManageUsers, isLastAdmin } from '@chalkline/domain/permissions/users';
 import { queueSyncHint } from '../../realtime/events.js';
 import { writeAsActor } from '../auth/actor.js';
+import { deleteQueuedMedia } from '../files/cleanup.js';
+import { queueMediaDeletions } from '../files/cleanupQueries.js';
 import { getProfile } from '../profile/service.js';
 import { listActiveAdmins } from '../users/queries.js';
 import { getVisibleUser } from '../users/service.js';
 import { ERASURE_STEPS } from './erasureSteps.js';
-import { deleteQueuedMedia } from './mediaDeletions.js';
 import { notifyAdminsOfRequest, removeRequestNotifications } from './notifications.js';
 import * as queries from './queries.js';
 
@@ -36,7 +37,7 @@ export async function eraseUser(transaction, userId) {
     for (const runStep of ERASURE_STEPS) {
         await runStep(transaction, userId);
     }
-    await queries.queueMediaDeletions(transaction, userId);
+    await queueMediaDeletions(transaction, userId);
 }
 
 /** Carries out an open request before it is due. Returns the anonymized user. */

@@ -77,3 +77,11 @@ export async function markRightsChanged(transaction, userIds) {
         userIds,
     ]);
 }
+
+/** For an operator command, outside row-level security. */
+export async function listUserIdsByOrganization(pool) {
+    const { rows } = await pool.query(
+        'SELECT org_id AS "orgId", array_agg(id) AS "userIds" FROM users GROUP BY org_id',
+    );
+    return rows;
+}
