@@ -82,6 +82,26 @@ describe('filling', () => {
         expect(await waitForSubmissions(lead)).toMatchObject([{ values: { level: 'Level 7' } }]);
     });
 
+    test('a user with several projects must choose one', async () => {
+        const { admin, lead, worker } = await createSiteWithTemplate([NOTES]);
+        const harbour = await admin.createRecord('projects', {
+            name: 'Harbour',
+            status: 'active',
+            leadId: lead.id,
+            memberIds: [worker.id],
+        });
+        await launchApp(worker);
+        await startForm();
+        await pressControl('Submit');
+        await expectText('Choose the project that this form is for.');
+
+        await pressControl('Project: Choose a project');
+        await pressControl(/Harbour/);
+        await pressControl('Submit');
+
+        expect(await waitForSubmissions(lead)).toMatchObject([{ projectId: harbour.id }]);
+    });
+
     test('the progress counts 0 as an answer', async () => {
         await openNewForm([VOLUME, SIGNATURE]);
         await expectText('0 of 2 required fields');

@@ -8,10 +8,9 @@ import { Banner } from '../../components/Banner';
 import { BottomBar } from '../../components/BottomBar';
 import { Button } from '../../components/Button';
 import { FormContent } from '../../components/form/FormContent';
-import { SelectField } from '../../components/form/SelectField';
 import { Header } from '../../components/Header';
 import { Screen } from '../../components/Screen';
-import { spacing } from '../../constants/theme';
+import { colors, spacing } from '../../constants/theme';
 import { submitForm } from '../../hooks/submissionWrites';
 import { useAction } from '../../hooks/useAction';
 import { useDraftForm } from '../../hooks/useDraftForm';
@@ -22,6 +21,7 @@ import { joinDetails } from '../../utils/text';
 import { DeleteDraftButton } from './DeleteDraftButton';
 import { FormCards } from './FormCards';
 import { buildEmptyValues, createFormSchema } from './formValues';
+import { ProjectField } from './ProjectField';
 import { RequiredProgress } from './RequiredProgress';
 
 // Watching the answers here keeps a keystroke from rendering every field.
@@ -38,28 +38,6 @@ function VersionNotice({ template }) {
     }
     const message = latestTemplate.syncState ? t('forms.fill.unsentVersion') : t('forms.fill.olderVersion');
     return <Banner tone="blue" icon="info" message={message} />;
-}
-
-/** Absent when the selected project is the only choice. */
-function ProjectField({ control, projects, selectedProject }) {
-    const { t } = useTranslation();
-    const choices = projects.filter((project) => project.status !== 'completed' || project === selectedProject);
-    if (selectedProject && choices.length === 1) {
-        return null;
-    }
-    return (
-        <SelectField
-            control={control}
-            name="projectId"
-            icon="layers"
-            label={t('projects.project')}
-            placeholder={t('projects.choose')}
-            options={choices.map(({ id, name }) => ({ value: id, label: name }))}
-            messages={{
-                required: choices.length > 0 ? t('forms.fill.required.project') : t('forms.start.noProject.message'),
-            }}
-        />
-    );
 }
 
 /** `draft` comes from `useFormDraft`. */
@@ -116,5 +94,11 @@ export function FillForm({ draft, projects }) {
 }
 
 const styles = StyleSheet.create({
-    progress: { paddingTop: spacing.md, paddingBottom: spacing.xs, paddingHorizontal: spacing.gutter },
+    progress: {
+        paddingTop: spacing.sm,
+        paddingBottom: spacing.md,
+        paddingHorizontal: spacing.gutter,
+        borderBottomWidth: 1,
+        borderColor: colors.divider,
+    },
 });
