@@ -15,8 +15,7 @@ Drivers call the site office 30 minutes ahead. Keep the crane radius clear while
 const FILES_BY_KIND = {
     photo: [
         ['hall', 'marek', -1, '15:20', 'Steel frame, axis C.jpg', 'site-steel-hall.jpg'],
-        ['hall', 'ana', -1, '16:05', 'Office wing.jpg', 'site-concrete-frame.jpg'],
-        ['hall', 'jonas', -2, '11:40', 'Gatehouse roof.jpg', 'site-timber-roof.jpg'],
+        ['hall', 'ana', -1, '16:05', 'Office wing.jpg', 'site-timber-roof.jpg'],
     ],
     document: [
         ['hall', 'lena', -1, '15:45', 'Site safety briefing.pdf', 'safety-briefing.pdf'],

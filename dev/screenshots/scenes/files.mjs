@@ -41,6 +41,16 @@ async function throttleUploads(app) {
     });
 }
 
+// A browser has no WebKit view, so only the error state of the iOS preview can be shown.
+function embedFailingDocumentView(app) {
+    return app.page.evaluate(() => {
+        Object.assign(globalThis.chalkline.runtime.services.fileViewer, {
+            canEmbedFile: () => true,
+            DocumentView: ({ renderError }) => renderError(),
+        });
+    });
+}
+
 function refuseUpload(route) {
     return route.fulfill({
         status: 403,
@@ -88,6 +98,9 @@ defineScene('browsing files', async (app) => {
     await app.pressControl(app.t('files.filters.document'));
     await app.pressText('Site safety briefing.pdf');
     await app.capture('files-document');
+    await app.setDeviceState({ isOnline: false });
+    await app.capture('files-document-offline');
+    await app.setDeviceState({ isOnline: true });
     const heldRequests = [];
     await app.page.route(`${process.env.TEST_SERVER_URL}/files/*`, (route) => heldRequests.push(route), { times: 1 });
     await app.pressControl(app.t('files.document.open'));
@@ -98,6 +111,11 @@ defineScene('browsing files', async (app) => {
     await app.capture('files-document-downloaded');
     await chooseAction(app, app.t('files.rename.action'));
     await app.capture('files-rename');
+    await app.pressControl(app.t('common.cancel'));
+    await embedFailingDocumentView(app);
+    await app.pressControl(app.t('files.document.open'));
+    await app.expectText(app.t('files.document.previewFailed'));
+    await app.capture('files-preview-failed');
 });
 
 defineScene('adding files', async (app) => {
@@ -115,6 +133,7 @@ defineScene('adding files', async (app) => {
     await app.page.route(`${process.env.TEST_SERVER_URL}/files`, refuseUpload, { times: 1 });
     await addDocument(app, REPORT);
     await app.expectText(app.t('files.notSent', { count: 1 }));
+    await expect(app.findText(app.t('errors.codes.forbidden'))).toBeHidden();
     await app.setOffline(true);
     await app.pressControl(app.t('files.add.button'));
     await app.capture('files-add');

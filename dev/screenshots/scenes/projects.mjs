@@ -29,6 +29,10 @@ defineScene('project list and overview', async (app) => {
 
     await app.pressControl(app.t('projects.edit'));
     await app.capture('project-edit');
+    await app.pressControl(app.t('projects.form.changeCover'));
+    await app.capture('project-edit-cover');
+    await app.pressText(app.t('photos.camera.shutter'));
+    await app.page.getByLabel(app.t('photos.camera.shutter')).click();
     await app.pressControl(new RegExp(`^${app.t('projects.fields.members')}:`));
     await app.pressControl('Marek Kowalski', 'checkbox');
     await app.capture('project-edit-members');

@@ -19,8 +19,8 @@ import { NOTE_STYLE } from './fileStyles';
 
 const MAX_BATCH_PHOTO_COUNT = 30;
 
-/** Offers every way to add a file. `onAdd` is called when one is chosen, so that no filter hides the result. */
-export function AddFileButton({ project, onAdd }) {
+/** Offers every way to add a file. `onAdd` is called when one is chosen. */
+export function AddFileButton({ project, isHidden, onAdd }) {
     const { t } = useTranslation();
     const navigation = useNavigation();
     const { createId } = useServices();
@@ -94,12 +94,14 @@ export function AddFileButton({ project, onAdd }) {
 
     return (
         <>
-            <FloatingButton
-                icon="plus"
-                label={t('files.add.button')}
-                isBusy={chooseDocument.isPending}
-                onPress={openMenu}
-            />
+            {!isHidden && (
+                <FloatingButton
+                    icon="plus"
+                    label={t('files.add.button')}
+                    isBusy={chooseDocument.isPending}
+                    onPress={openMenu}
+                />
+            )}
             {overlay === 'menu' && <MenuSheet title={t('files.add.title')} options={options} onClose={closeOverlay} />}
             {overlay === 'camera' && (
                 <CameraModal

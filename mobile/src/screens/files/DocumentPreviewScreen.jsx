@@ -32,11 +32,14 @@ export function DocumentPreviewScreen({ route }) {
     return (
         <Screen>
             <Header leading="close" title={file.name} actions={<IconButton {...shareProps} />} />
-            <fileViewer.DocumentView uri={uri} renderError={renderError} />
+            <View style={styles.document}>
+                <fileViewer.DocumentView uri={uri} renderError={renderError} />
+            </View>
         </Screen>
     );
 }
 
 const styles = StyleSheet.create({
+    document: { flex: 1 },
     error: { backgroundColor: colors.page },
 });

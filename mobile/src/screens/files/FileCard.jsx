@@ -15,6 +15,11 @@ import { TransferProgress } from './TransferProgress';
 
 const THUMBNAIL_SIZE = 58;
 
+// An untitled note is named after its first line, which its excerpt need not repeat.
+function getNoteExcerpt({ name, noteText }) {
+    return noteText.split('\n').find((line) => ![name, ''].includes(line.trim()));
+}
+
 export function FileCard({ fileItem, onPress }) {
     const { t } = useTranslation();
     const { formatTime, formatFileSize } = useFormatters();
@@ -33,7 +38,9 @@ export function FileCard({ fileItem, onPress }) {
                     {fileItem.name}
                 </AppText>
                 <AppText variant="caption" numberOfLines={1}>
-                    {fileItem.noteText ?? joinDetails([typeName, formatFileSize(fileItem.sizeBytes)])}
+                    {fileItem.kind === 'note'
+                        ? (getNoteExcerpt(fileItem) ?? typeName)
+                        : joinDetails([typeName, formatFileSize(fileItem.sizeBytes)])}
                 </AppText>
                 {uploadState === 'uploading' ? (
                     <TransferProgress fraction={progress} />

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMemo, useState } from 'react';
+import { useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Banner } from '../../components/Banner';
@@ -62,11 +62,17 @@ export function ProjectFilesSection({ project, renderHeader }) {
     const { layout, setLayout } = useFileLayout();
     const { data: hasFiles } = useHasFiles(project.id);
     const query = useProjectFiles(project.id, filter);
+    const listRef = useRef(null);
     const isList = layout === 'list';
     const rows = useMemo(
         () => buildFileRows(query.data ?? [], { columnCount: isList ? 1 : GRID_COLUMN_COUNT, timeZone }),
         [query.data, isList, timeZone],
     );
+
+    function showNewestFiles() {
+        setFilter(EMPTY_FILE_FILTER);
+        listRef.current.scrollToTop();
+    }
 
     const layoutButton = isList ? (
         <IconButton icon="grid" label={t('files.showGrid')} onPress={() => setLayout('grid')} />
@@ -84,6 +90,7 @@ export function ProjectFilesSection({ project, renderHeader }) {
         <Screen>
             {renderHeader(hasFiles && layoutButton)}
             <RecordList
+                ref={listRef}
                 query={query}
                 items={rows}
                 header={hasFiles ? listHeader : null}
@@ -98,7 +105,7 @@ export function ProjectFilesSection({ project, renderHeader }) {
                     )
                 }
             />
-            <AddFileButton project={project} onAdd={() => setFilter(EMPTY_FILE_FILTER)} />
+            <AddFileButton project={project} isHidden={hasFiles && rows.length === 0} onAdd={showNewestFiles} />
         </Screen>
     );
 }

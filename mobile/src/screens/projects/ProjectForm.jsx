@@ -10,13 +10,13 @@ import { FormContent } from '../../components/form/FormContent';
 import { LeaveGuard } from '../../components/form/LeaveGuard';
 import { TextField } from '../../components/form/TextField';
 import { Header } from '../../components/Header';
-import { PhotoField } from '../../components/photos/PhotoField';
 import { Screen } from '../../components/Screen';
 import { SectionHeader } from '../../components/SectionHeader';
 import { useAction } from '../../hooks/useAction';
 import { useDraftForm } from '../../hooks/useDraftForm';
 import { useProjects } from '../../hooks/useProjects';
 import { showSuccess } from '../../utils/feedback';
+import { CoverPhotoField } from './CoverPhotoField';
 import { projectFormSchema, toFormValues } from './projectFormValues';
 import { ProjectSiteFields } from './ProjectSiteFields';
 import { ProjectTeamFields } from './ProjectTeamFields';
@@ -62,15 +62,7 @@ export function ProjectForm({ title, draft, project, onSave }) {
                         {...getFieldProps('status')}
                         options={PROJECT_STATUSES.map((value) => ({ value, label: t(`projects.status.${value}`) }))}
                     />
-                    <PhotoField
-                        control={form.control}
-                        name="coverPhotos"
-                        label={t('projects.fields.coverPhoto')}
-                        hint={t('projects.form.coverHint')}
-                        cameraTitle={t('projects.fields.coverPhoto')}
-                        maxCount={1}
-                        allowsMarkup={false}
-                    />
+                    <CoverPhotoField control={form.control} />
                 </Card>
                 <SectionHeader title={t('projects.team')} />
                 <Card>

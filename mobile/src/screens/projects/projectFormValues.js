@@ -27,7 +27,7 @@ export const projectFormSchema = projectCreateSchema
     })
     .transform((project) => ({ ...project, memberIds: [...new Set([...project.memberIds, project.leadId])] }));
 
-/** The form holds numbers as the text that is typed, and the cover as a list for its PhotoField. */
+/** The form holds numbers as the text that is typed, and the cover as a list of one photo or none. */
 export function toFormValues(project) {
     const coverPhotos = project.coverPhotoId ? [{ id: project.coverPhotoId }] : [];
     return { ...project, coverPhotos, ...mapNumberFields((field) => String(project[field] ?? '')) };
