@@ -14,6 +14,8 @@ const ROW_PADDING = 4;
 // A text up to this height stays on one page. A taller one starts wherever this much is left.
 const MAX_UNBROKEN_HEIGHT = 80;
 const SIGNATURE_SIZE = { width: 180, height: 56 };
+// A photo is erased if its file was also used as a signature.
+const ERASED_PHOTO_SIZE = { width: 4, height: 3 };
 const SECONDARY_STYLE = { ...textStyles.body, color: colors.secondaryText };
 
 /** Labels take the first third of the page, and values the rest. */
@@ -78,7 +80,8 @@ async function drawSignatureAnswer(pdf, { label, value }) {
 async function drawPhotoAnswer(pdf, { label, value }, imagesByKey) {
     const figures = value.map((storageKey, index) => {
         const caption = pdf.localizer.t('photo', { position: index + 1 });
-        return buildPhotoFigure(pdf, { ...imagesByKey.get(storageKey), annotations: [] }, { caption });
+        const image = imagesByKey.get(storageKey) ?? { storageKey, ...ERASED_PHOTO_SIZE };
+        return buildPhotoFigure(pdf, { ...image, annotations: [] }, { caption });
     });
     const labelHeight = measureTextHeight(pdf, label, SECONDARY_STYLE, getContentWidth(pdf));
     ensureSpace(pdf, labelHeight + 2 * ROW_PADDING + measurePhotoGrid(pdf, figures.slice(0, PHOTO_COLUMN_COUNT)));

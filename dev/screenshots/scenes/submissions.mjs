@@ -1,0 +1,53 @@
+import { LOGINS } from '../../demo/logins.mjs';
+import { defineScene } from '../scene.mjs';
+
+async function scrollToEnd({ page }) {
+    await page.mouse.move(180, 400);
+    await page.mouse.wheel(0, 3000);
+}
+
+// The demo data is shared, so the refusal is made up in the browser.
+function refuseReviews(route) {
+    const error = { code: 'already_reviewed', message: '', details: { status: 'rejected' } };
+    const results = route
+        .request()
+        .postDataJSON()
+        .items.map(({ id }) => ({ id, status: 409, error }));
+    return route.fulfill({ json: { results } });
+}
+
+defineScene('reviewing a form', async (app) => {
+    const { t } = app;
+    await app.signIn(LOGINS.lead);
+    await app.openProject('Hall 3', 'forms');
+    await app.capture('submission-cards');
+    await app.pressText('Daily site report');
+    await app.capture('submission-review');
+    await scrollToEnd(app);
+    await app.capture('submission-signature');
+    await app.pressControl(t('submissions.export.title'));
+    await app.capture('submission-share');
+    await app.pressControl(t('common.close'));
+
+    await app.page.route('**/outbox', refuseReviews);
+    await app.setOffline(true);
+    await app.pressControl(t('approvals.approve'));
+    await app.findText(t('sync.banner.pending')).scrollIntoViewIfNeeded();
+    await app.capture('submission-waiting');
+    await app.setOffline(false);
+    await app.expectText(t('sync.banner.failed'));
+    await app.capture('submission-not-sent');
+});
+
+defineScene('the reviewed forms of a worker', async (app) => {
+    await app.signIn(LOGINS.worker);
+    await app.openProject('Hall 3', 'forms');
+    await app.pressText('Extra work order');
+    await app.capture('submission-rejected');
+    await app.pressControl(app.t('common.back'));
+    await app.pressText('Safety inspection');
+    await app.capture('submission-approved');
+    await app.openPath('/submissions/unknown');
+    await app.expectText(app.t('common.notFound.title'));
+    await app.capture('submission-not-found');
+});
