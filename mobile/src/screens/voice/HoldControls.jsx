@@ -20,9 +20,9 @@ export function HoldControls({ recording, dragOffset }) {
     const hintStyle = useAnimatedStyle(() => ({ opacity: 1 + dragOffset.get().x / CANCEL_DISTANCE }));
     return (
         <>
-            <RecordingMeter recording={recording} barCount={9} />
+            <RecordingMeter recording={recording} />
             <Animated.View style={[styles.hint, hintStyle]}>
-                <IconText icon="chevrons-left" variant="control">
+                <IconText icon="chevrons-left" variant="control" numberOfLines={2}>
                     {t('voice.slideToCancel')}
                 </IconText>
             </Animated.View>
@@ -40,7 +40,7 @@ export function HoldControls({ recording, dragOffset }) {
 }
 
 const styles = StyleSheet.create({
-    hint: { maxWidth: '46%', marginRight: spacing.sm },
+    hint: { maxWidth: '40%', marginRight: spacing.sm },
     anchor: { width: TOUCH_TARGET, height: TOUCH_TARGET },
     button: { position: 'absolute', top: HELD_BUTTON_INSET, left: HELD_BUTTON_INSET },
     lock: {

@@ -43,7 +43,14 @@ export function RecordButton({ dragOffset, onTap, onHold, onSlideLeft, onSlideUp
     return (
         <GestureDetector gesture={holdGesture}>
             <View collapsable={false}>
-                <Touchable aria-label={t('voice.record')} accessibilityHint={t('voice.recordHint')} onPress={onTap}>
+                <Touchable
+                    aria-label={t('voice.record')}
+                    accessibilityHint={t('voice.recordHint')}
+                    delayLongPress={HOLD_DELAY_MS}
+                    // With this handler, the end of a hold does not count as a press.
+                    onLongPress={() => {}}
+                    onPress={onTap}
+                >
                     <GradientIcon icon="mic" />
                 </Touchable>
             </View>

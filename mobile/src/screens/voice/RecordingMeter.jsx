@@ -6,19 +6,22 @@ import { colors, radii, spacing } from '../../constants/theme';
 import { formatClipTime } from './clipTime';
 import { Waveform } from './Waveform';
 
-/** The time and the last `barCount` levels of a recording store. Only this part renders with each sample. */
-export function RecordingMeter({ recording, barCount }) {
+// More than fit on a phone. The oldest are clipped.
+const BAR_COUNT = 36;
+
+/** The time and the latest levels of a recording store. Only this part renders with each sample. */
+export function RecordingMeter({ recording }) {
     const { t } = useTranslation();
     const { durationMs, levels } = useStore(recording);
     const duration = formatClipTime(durationMs / 1000);
-    const recentLevels = Array.from({ length: barCount }, (_, index) => levels.at(index - barCount) ?? 0);
+    const recentLevels = Array.from({ length: BAR_COUNT }, (_, index) => levels.at(index - BAR_COUNT) ?? 0);
     return (
         <View accessible role="timer" aria-label={t('voice.recording', { duration })} style={styles.meter}>
             <View style={styles.dot} />
             <AppText variant="rowTitle" style={styles.time}>
                 {duration}
             </AppText>
-            <Waveform levels={recentLevels} color={colors.action} />
+            <Waveform levels={recentLevels} color={colors.action} style={styles.waveform} />
         </View>
     );
 }
@@ -27,4 +30,5 @@ const styles = StyleSheet.create({
     meter: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
     dot: { width: 10, height: 10, borderRadius: radii.pill, backgroundColor: colors.badge },
     time: { minWidth: 36 },
+    waveform: { justifyContent: 'flex-end', gap: 3 },
 });

@@ -21,8 +21,8 @@ export function TapControls({ recording, clip, onDiscard, onStop, onSend }) {
                 <VoicePlayer attachment={clip} style={styles.player} />
             ) : (
                 <>
-                    <RecordingMeter recording={recording} barCount={16} />
-                    <ToneButton icon="square" tone="blue" label={t('voice.stop')} onPress={onStop} />
+                    <RecordingMeter recording={recording} />
+                    <ToneButton icon="stop-circle" tone="blue" label={t('voice.stop')} onPress={onStop} />
                 </>
             )}
             <Touchable aria-label={t('voice.send')} onPress={onSend}>

@@ -65,7 +65,7 @@ export function VoiceRecorder({ onRecorded }) {
         <>
             <RecordButton
                 dragOffset={dragOffset}
-                onTap={status === 'idle' ? startLocked : undefined}
+                onTap={startLocked}
                 onHold={() => runAction(recording.startRecording, { isLocked: false })}
                 onSlideLeft={discardClip}
                 onSlideUp={lockRecording}

@@ -5,9 +5,9 @@ const MAX_BAR_HEIGHT = 28;
 const BAR_WIDTH = 3;
 
 /** One bar for each of `levels` (0 to 100). Bars beyond the fraction `progress` are dimmed. */
-export function Waveform({ levels, color, progress = 1 }) {
+export function Waveform({ levels, color, progress = 1, style }) {
     return (
-        <View aria-hidden style={styles.row}>
+        <View aria-hidden style={[styles.row, style]}>
             {levels.map((level, index) => (
                 <View
                     key={index}
