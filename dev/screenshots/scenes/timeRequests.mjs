@@ -1,3 +1,6 @@
+import { randomUUID } from 'node:crypto';
+import { TIME_ENTRY_DEFAULTS } from '@chalkline/domain/timeEntries';
+import { getDemoTime } from '../../demo/demoTime.mjs';
 import { LOGINS } from '../../demo/logins.mjs';
 import { defineScene } from '../scene.mjs';
 
@@ -82,6 +85,40 @@ defineScene('night shift and absence requests', async (app) => {
     await app.capture('requests-form-absence');
     await pickNextMonthDay(app, 'firstDate', '15');
     await pickNextMonthDay(app, 'lastDate', '24');
-    await app.findText(t('timeRequests.form.absenceProjectHint')).evaluate((element) => element.scrollIntoView(false));
+    await app
+        .findText(t('timeRequests.form.daysHint'))
+        .evaluate((element) => element.scrollIntoView({ block: 'center' }));
     await app.capture('requests-form-absence-days');
+    await app.pressControl(t('common.close'));
+    await app.pressControl(t('common.draft.keep'));
+    await app.pressControl(t('timeRequests.list.emptyAction'));
+    await app.capture('requests-form-draft');
+});
+
+// The project does not exist, so the server refuses both the clock-in and the request.
+defineScene('request for a former project', async (app) => {
+    const { t } = app;
+    await app.signIn(LOGINS.newWorker);
+    const payload = { projectId: randomUUID(), clockIn: getDemoTime(-1, '07:00') };
+    const clockIn = {
+        op: 'create',
+        collection: 'timeEntries',
+        docId: randomUUID(),
+        payload,
+        localFields: TIME_ENTRY_DEFAULTS,
+    };
+    await app.page.evaluate((write) => {
+        const { userId, saveWrites } = globalThis.chalkline.runtime.sessionStore.getState().workspace;
+        return saveWrites([{ ...write, localFields: { ...write.localFields, userId } }]);
+    }, clockIn);
+    await app.openPath(`/time-entries/${clockIn.docId}`);
+    await app.pressControl(t('clock.refused.request'));
+    await app.capture('requests-form-former-project');
+    await pickHour(app, 'end', '15');
+    await app.pressControl(t('timeRequests.form.send'));
+    await app.expectText(t('clock.refused.requested'));
+    await app.pressControl(t('common.back'));
+    await openRequests(app);
+    await app.pressText(t('sync.state.failed'));
+    await app.capture('requests-detail-failed');
 });

@@ -19,6 +19,7 @@ export function RequestApprovalCard({ group }) {
         <ApprovalCard
             collection="timeRequests"
             records={group.requests}
+            isApprovable={!group.overlappingEntry}
             dateText={dayCountText ?? dateText}
             chip={{ label: t(`timeRequests.types.${type}`), ...REQUEST_TYPE_STYLES[type] }}
         >

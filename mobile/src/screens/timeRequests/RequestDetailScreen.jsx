@@ -92,7 +92,13 @@ function RequestDetail({ group }) {
             </ScrollContent>
             {(canDecide || canWithdraw || canRequestAgain) && (
                 <BottomBar>
-                    {canDecide && <ReviewActions collection="timeRequests" ids={requests.map(({ id }) => id)} />}
+                    {canDecide && (
+                        <ReviewActions
+                            collection="timeRequests"
+                            ids={requests.map(({ id }) => id)}
+                            isApprovable={!group.overlappingEntry}
+                        />
+                    )}
                     {canWithdraw && !canDecide && <WithdrawButton requests={requests} />}
                     {canRequestAgain && <RequestAgainButton group={group} />}
                 </BottomBar>

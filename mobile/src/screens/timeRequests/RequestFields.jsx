@@ -25,7 +25,8 @@ function ProjectField({ control, values: { type, projectId }, projects }) {
         isFormerProject && { value: projectId, label: t('time.formerProject') },
         type === 'absence' && { value: null, label: t('timeRequests.noProject') },
         ...projects.map(({ id, name }) => ({ value: id, label: name })),
-    ];
+    ].filter(Boolean);
+    const emptyHint = options.length === 0 && t('timeRequests.form.noProjects');
     return (
         <SelectField
             control={control}
@@ -33,9 +34,9 @@ function ProjectField({ control, values: { type, projectId }, projects }) {
             icon="layers"
             label={t('timeRequests.form.project')}
             placeholder={t('timeRequests.form.chooseProject')}
-            hint={type === 'absence' && t('timeRequests.form.absenceProjectHint')}
+            hint={type === 'absence' ? t('timeRequests.form.absenceProjectHint') : emptyHint}
             messages={{ required: t('timeRequests.form.projectRequired') }}
-            options={options.filter(Boolean)}
+            options={options}
         />
     );
 }
@@ -84,8 +85,8 @@ function RequestPreview({ payloads }) {
     return (
         group && (
             <Card style={styles.preview}>
-                <RequestTimes group={group} />
                 {group.overlappingEntry && <OverlapWarning entry={group.overlappingEntry} />}
+                <RequestTimes group={group} />
             </Card>
         )
     );

@@ -56,13 +56,10 @@ function RequestForm({ params, options, draft }) {
         setValues({ entryId: entry.id, ...getTimeValues(entry.clockIn, entry.clockOut, timeZone) });
     }
 
-    const changeType = useAction(async (type) => {
-        if (type !== values.type) {
-            const { reason } = values;
-            await form.resetDraft(buildInitialValues({ type }, context));
-            setValues({ reason });
-        }
-    });
+    // A change of type alone starts no draft.
+    const changeType = useAction((type) =>
+        form.hasDraft() ? setValues({ type }) : form.resetDraft({ ...initialValues, type }),
+    );
 
     const send = useAction(async ({ reason, ...validValues }) => {
         const payloads = buildPayloads(validValues, timeZone).map((payload) => ({ ...payload, reason }));

@@ -24,8 +24,9 @@ export function useRequestTexts({ requests, proposedEntries }) {
     const [{ type, absenceType }] = requests;
     const dates = requests.map(({ proposedStart }) => getLocalDate(proposedStart, timeZone));
     const isSingleDay = dates.length === 1;
+    const hasSpecificAbsenceType = type === 'absence' && absenceType !== 'other';
     return {
-        title: type === 'absence' ? t(`time.absenceTypes.${absenceType}`) : t(`timeRequests.types.${type}`),
+        title: hasSpecificAbsenceType ? t(`time.absenceTypes.${absenceType}`) : t(`timeRequests.types.${type}`),
         dateText: isSingleDay ? formatDate(dates[0], 'weekdayDayMonth') : formatDateRanges(dates, formatDate),
         dayCountText: isSingleDay ? null : t('timeRequests.dayCount', { count: dates.length }),
         timeText,
