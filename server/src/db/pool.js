@@ -1,4 +1,5 @@
 import pg from 'pg';
+import { BatchingSocket } from './batchingSocket.js';
 
 const { DATE, INT8, TIMESTAMPTZ } = pg.types.builtins;
 const parseTimestamp = pg.types.getTypeParser(TIMESTAMPTZ);
@@ -11,7 +12,13 @@ types.setTypeParser(TIMESTAMPTZ, (text) => parseTimestamp(text).toISOString());
 
 export function createPool(databaseUrl, logger) {
     // In pipeline mode, statements that are issued together share one round trip. They still run in order.
-    const pool = new pg.Pool({ connectionString: databaseUrl, types, pipeline: true, connectionTimeoutMillis: 10_000 });
+    const pool = new pg.Pool({
+        connectionString: databaseUrl,
+        types,
+        pipeline: true,
+        stream: () => new BatchingSocket(),
+        connectionTimeoutMillis: 10_000,
+    });
     // An 'error' event without a listener ends the process. The pool listens only on idle connections.
     const logConnectionError = (error) => logger.warn({ error }, 'Database connection failed');
     pool.on('error', logConnectionError);
