@@ -1,7 +1,13 @@
 import { hasFields, pickChangedFields } from '@chalkline/domain/changes';
+import { getLocalDate, getLocalTime } from '@chalkline/domain/dates';
 
-function buildCreateWrite({ id, storageKey, capturedAt, annotations, ...file }, { projectId, userId }) {
-    const name = `IMG_${capturedAt.slice(0, 19).replace(/[-:]/g, '').replace('T', '_')}.jpg`;
+function buildPhotoName(capturedAt, timeZone) {
+    const time = getLocalTime(capturedAt, timeZone) + capturedAt.slice(16, 19);
+    return `IMG_${getLocalDate(capturedAt, timeZone)}_${time}.jpg`.replace(/[-:]/g, '');
+}
+
+function buildCreateWrite({ id, storageKey, capturedAt, annotations, ...file }, { projectId, userId, timeZone }) {
+    const name = buildPhotoName(capturedAt, timeZone);
     return {
         op: 'create',
         collection: 'fileItems',
@@ -13,7 +19,8 @@ function buildCreateWrite({ id, storageKey, capturedAt, annotations, ...file }, 
 }
 
 /** Returns the writes that make a form's `photos` file items of the project: new ones, and changed markup. */
-export async function buildPhotoWrites({ records, userId }, projectId, photos) {
+export async function buildPhotoWrites({ records, userId, profileStore }, projectId, photos) {
+    const { timeZone } = profileStore.getState().organization;
     const storedPhotos = await records.listRecordsById(
         'fileItems',
         photos.map(({ id }) => id),
@@ -21,7 +28,7 @@ export async function buildPhotoWrites({ records, userId }, projectId, photos) {
     return photos.flatMap((photo) => {
         const storedPhoto = storedPhotos.find(({ id }) => id === photo.id);
         if (!storedPhoto) {
-            return buildCreateWrite(photo, { projectId, userId });
+            return buildCreateWrite(photo, { projectId, userId, timeZone });
         }
         const payload = pickChangedFields(storedPhoto, { annotations: photo.annotations });
         return hasFields(payload) ? { op: 'update', collection: 'fileItems', docId: photo.id, payload } : [];
