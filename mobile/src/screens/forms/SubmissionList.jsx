@@ -33,12 +33,7 @@ export function SubmissionList({ projectId, header, emptyState, ...listProps }) 
     const query = useSubmissions({ projectId, statuses: status ? [status] : STATUSES });
     const showsFilter = status !== null || query.data?.length > 0;
     const noMatchState = (
-        <EmptyState
-            icon="filter"
-            title={t('forms.list.noMatchTitle')}
-            message={t('forms.list.noMatchMessage')}
-            action={{ icon: 'x', label: t('forms.list.showAll'), onPress: () => setStatus(null) }}
-        />
+        <EmptyState icon="filter" title={t('forms.list.noMatchTitle')} message={t('forms.list.noMatchMessage')} />
     );
     return (
         <RecordList
