@@ -79,7 +79,7 @@ async function captureDocument(app) {
     const fileChooser = app.page.waitForEvent('filechooser');
     await chooseAttachment(app, 'document');
     await (await fileChooser).setFiles(DOCUMENT_PATH);
-    await app.fillField(app.t('chat.composer.caption'), 'Details are at www.example.com/hall-3');
+    await app.fillField(app.t('chat.composer.caption'), 'All sheets are at www.example.com');
     await app.capture('thread-document-draft');
     await app.pressControl(app.t('chat.composer.send'));
     await app.findControl('floor-plan.pdf').waitFor();

@@ -9,6 +9,7 @@ import { useOrganization, useWorkspace } from '../../hooks/useWorkspace';
 import { JumpToLatestButton } from './JumpToLatestButton';
 import { MessageRow } from './MessageRow';
 import { buildMessageRows } from './messageRows';
+import { useEndOnResize } from './useEndOnResize';
 import { useReadMarks } from './useReadMarks';
 
 const JUMP_BUTTON_DELAY_MS = 300;
@@ -39,6 +40,7 @@ export function MessageList({ listRef, channel, query, onSelect, onJumpToLatest 
     const getUser = useUserLookup();
     const { messages, hasNewer } = query.data;
     const rows = useMemo(() => buildMessageRows(query.data, timeZone), [query.data, timeZone]);
+    const { trackScroll, restoreEnd } = useEndOnResize(listRef);
     const [visibleSentAt, setVisibleSentAt] = useState('');
     const [isEndVisible, setIsEndVisible] = useState(true);
     const showsJumpButton = useDebouncedValue(hasNewer || !isEndVisible, JUMP_BUTTON_DELAY_MS);
@@ -50,6 +52,11 @@ export function MessageList({ listRef, channel, query, onSelect, onJumpToLatest 
         const lastSentMessage = messages.findLast((message, index) => index <= endIndex && !message.syncState);
         setVisibleSentAt(lastSentMessage?.sentAt ?? '');
         setIsEndVisible(endIndex >= messages.length - 1);
+    }
+
+    function handleScroll(event) {
+        trackScroll(event);
+        trackVisibleRows();
     }
 
     const openPhoto = useCallback(
@@ -82,7 +89,8 @@ export function MessageList({ listRef, channel, query, onSelect, onJumpToLatest 
                 onStartReachedThreshold={1}
                 onEndReached={query.loadNewer}
                 onEndReachedThreshold={1}
-                onScroll={trackVisibleRows}
+                onScroll={handleScroll}
+                onLayout={restoreEnd}
                 onCommitLayoutEffect={trackVisibleRows}
                 keyboardDismissMode="on-drag"
                 keyboardShouldPersistTaps="handled"
