@@ -1,4 +1,11 @@
-import { createSiteWithTemplate, createSubmission, NOTES_FIELD } from '@chalkline/server/test/support/formFixtures';
+import {
+    anonymizeWorker,
+    createSiteWithTemplate,
+    createSubmission,
+    NOTES_FIELD,
+    SIGNATURE_FIELD,
+    uploadImage,
+} from '@chalkline/server/test/support/formFixtures';
 import { waitUntil } from '@chalkline/server/test/support/waitUntil';
 import { expectNoText, expectText, fillField, launchApp, openDeepLink, pressControl } from '../support/app';
 import { server } from '../support/server';
@@ -25,6 +32,18 @@ test('shows the fields of the submitted version', async () => {
     await openSubmission(worker, submission);
 
     await expectText('Notes');
+});
+
+test('says that a signature was erased with its author', async () => {
+    const site = await createSiteWithTemplate(server, [NOTES_FIELD, SIGNATURE_FIELD]);
+    const { admin, worker } = site;
+    const values = { notes: 'Slab poured.', foreman: await uploadImage(worker) };
+    const submission = await createSubmission(worker, site, { values });
+    await anonymizeWorker(site);
+
+    await openSubmission(admin, submission);
+
+    await expectText('Erased with the author’s personal data');
 });
 
 test('a lead rejects a form with a comment', async () => {

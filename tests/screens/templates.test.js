@@ -164,6 +164,20 @@ test('after a kill, the editor returns with the new order of its fields', async 
     expect(await listServerTemplates(session)).toMatchObject([{ fields: [SIGNATURE_FIELD, NOTES_FIELD] }]);
 });
 
+test('discarding a restored draft removes its added field', async () => {
+    const { phone } = await openTemplates([NOTES_FIELD]);
+    await chooseAction(/Edit/);
+    await addField(/Amounts, hours/, 'Volume');
+    await restartApp(phone);
+    await expectText('Volume');
+
+    await pressControl('Discard');
+    await pressControl('Discard');
+
+    await expectNoText('Volume');
+    await expectText('Notes');
+});
+
 test('closes an unchanged template without a question', async () => {
     await openTemplates([NOTES_FIELD]);
     await chooseAction(/Edit/);

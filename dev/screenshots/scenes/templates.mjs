@@ -15,15 +15,12 @@ defineScene('editing a template', async (app) => {
     await app.fillField(t('templates.search'), 'xyz');
     await app.capture('templates-no-results');
     await app.pressControl(t('common.clearSearch'));
-    await app.findText(t('templates.starters.handover.name')).scrollIntoViewIfNeeded();
-    await app.capture('templates-starters');
 
     await app.pressControl(t('templates.actionsFor', { name: 'Concrete pour record' }));
     await app.capture('templates-menu');
     await app.pressControl(t('common.edit'));
     await app.capture('template-editor');
     await app.pressText('Grade');
-    await app.findControl(t('templates.field.remove')).scrollIntoViewIfNeeded();
     await app.capture('template-field');
     await app.pressControl(t('templates.field.remove'));
     await app.capture('template-remove-field');
@@ -44,6 +41,9 @@ defineScene('the first templates of a company', async (app) => {
     const { t } = app;
     await openTemplates(app, LOGINS.emptyAdmin);
     await app.capture('templates-empty');
+    await app.pressText(t('templates.starters.safetyInspection.name'));
+    await app.capture('template-starter');
+    await app.pressControl(t('common.back'));
 
     await app.pressControl(t('templates.new'));
     await app.capture('template-new');

@@ -1,5 +1,6 @@
 import { getObjectName } from '../../src/media/mediaObjects.js';
 import {
+    anonymizeWorker,
     createSiteWithTemplate,
     createSubmission,
     NOTES_FIELD,
@@ -31,11 +32,6 @@ async function downloadPdf(user, query) {
 
 async function downloadText(user, query) {
     return (await readPageTexts(await downloadPdf(user, query))).join(' ');
-}
-
-async function anonymizeWorker({ admin, worker }) {
-    await worker.request('post', '/me/deletion-request').expect(200);
-    await admin.request('post', `/users/${worker.id}/anonymize`).expect(200);
 }
 
 test.each([

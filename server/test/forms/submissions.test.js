@@ -1,4 +1,5 @@
 import {
+    anonymizeWorker,
     buildSubmissionPayload,
     createSiteWithTemplate,
     createSubmission,
@@ -137,8 +138,7 @@ describe('after the deletion of its author', () => {
         site = await createSiteWithTemplate(server, [NOTES_FIELD, SIGNATURE_FIELD]);
         submission = await createSignedSubmission(site.worker);
         otherSubmission = await createSignedSubmission(site.lead);
-        await site.worker.request('post', '/me/deletion-request').expect(200);
-        await site.admin.request('post', `/users/${site.worker.id}/anonymize`).expect(200);
+        await anonymizeWorker(site);
     });
 
     test('a form keeps its answers and photos, and loses its signatures', async () => {

@@ -31,3 +31,8 @@ export function createSubmission(user, site, overrides) {
 export async function uploadImage(user, size) {
     return (await user.uploadFile(await createJpeg(size))).storageKey;
 }
+
+export async function anonymizeWorker({ admin, worker }) {
+    await worker.request('post', '/me/deletion-request').expect(200);
+    await admin.request('post', `/users/${worker.id}/anonymize`).expect(200);
+}

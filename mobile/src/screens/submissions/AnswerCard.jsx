@@ -13,6 +13,7 @@ import { SectionHeader } from '../../components/SectionHeader';
 import { colors, radii, spacing, tones } from '../../constants/theme';
 import { useFormatters } from '../../hooks/useFormatters';
 
+const INLINE_TYPES = ['number', 'checkbox', 'select', 'date'];
 const SIGNATURE_FRAME = { width: 240, height: 96 };
 
 function SignatureImage({ storageKey, label }) {
@@ -30,9 +31,16 @@ function SignatureImage({ storageKey, label }) {
     );
 }
 
+function formatValue({ type, value }, { formatDate, formatNumber }) {
+    if (type === 'number') {
+        return formatNumber(value, { maximumFractionDigits: 10 });
+    }
+    return type === 'date' ? formatDate(value, 'dayMonthYear') : value;
+}
+
 function AnswerValue({ answer }) {
     const { t } = useTranslation();
-    const { formatDate, formatNumber } = useFormatters();
+    const formatters = useFormatters();
     const { type, label, value } = answer;
 
     if (type === 'checkbox') {
@@ -51,18 +59,17 @@ function AnswerValue({ answer }) {
         const text = isSignatureErased(answer) ? t('submissions.signatureErased') : t('submissions.noAnswer');
         return <AppText secondary>{text}</AppText>;
     }
-    switch (type) {
-        case 'photo':
-            return <PhotoGrid photos={value.map((storageKey) => ({ storageKey }))} />;
-        case 'signature':
-            return <SignatureImage storageKey={value} label={`${label}: ${t('submissions.signed')}`} />;
-        case 'number':
-            return <AppText selectable>{formatNumber(value, { maximumFractionDigits: 10 })}</AppText>;
-        case 'date':
-            return <AppText selectable>{formatDate(value, 'dayMonthYear')}</AppText>;
-        default:
-            return <AppText selectable>{value}</AppText>;
+    if (type === 'photo') {
+        return <PhotoGrid photos={value.map((storageKey) => ({ storageKey }))} />;
     }
+    if (type === 'signature') {
+        return <SignatureImage storageKey={value} label={`${label}: ${t('submissions.signed')}`} />;
+    }
+    return (
+        <AppText selectable variant={type === 'text' ? 'body' : 'label'}>
+            {formatValue(answer, formatters)}
+        </AppText>
+    );
 }
 
 /** Each of `answers` is a field with its `value`. */
@@ -73,8 +80,8 @@ export function AnswerCard({ title, answers }) {
             {answers.map((answer, index) => (
                 <Fragment key={answer.key}>
                     {index > 0 && <Divider />}
-                    <View style={styles.answer}>
-                        <AppText variant="chip" secondary>
+                    <View style={[styles.answer, INLINE_TYPES.includes(answer.type) && styles.inline]}>
+                        <AppText variant="control" secondary>
                             {answer.label}
                         </AppText>
                         <AnswerValue answer={answer} />
@@ -86,7 +93,9 @@ export function AnswerCard({ title, answers }) {
 }
 
 const styles = StyleSheet.create({
-    answer: { gap: spacing.xs },
+    answer: { rowGap: spacing.xs, columnGap: spacing.md },
+    // A value that does not fit beside its label wraps below it.
+    inline: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
     signatureBox: {
         alignItems: 'center',
         padding: spacing.sm,
