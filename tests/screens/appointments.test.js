@@ -102,5 +102,5 @@ test('Home shows an appointment that is under way', async () => {
 
     await launchApp(worker);
 
-    await expectText('Hall 3 · Under way');
+    await expectText('Under way · Hall 3');
 });

@@ -23,7 +23,10 @@ defineScene('the agenda and an appointment', async (app) => {
 
 defineScene('planning an appointment', async (app) => {
     await app.signIn(LOGINS.lead);
-    await app.openProject('Hall 3', 'appointments');
+    await app.openProject('Hall 3');
+    await app.expectText(app.t('appointments.next'));
+    await app.capture('appointment-next');
+    await app.pressControl(app.t('appointments.all'));
     await app.capture('appointments');
     await app.pressControl(/^Floor coating/);
     await app.capture('appointment-several-days');
@@ -48,6 +51,10 @@ defineScene('planning an appointment', async (app) => {
     await app.pressControl('Ana Dumitru', 'checkbox');
     await app.capture('appointment-attendees');
     await confirmSheet(app);
+    await app.pressControl(app.t('common.close'));
+    await app.pressControl(app.t('common.draft.keep'));
+    await app.pressControl(app.t('appointments.new'));
+    await app.capture('appointment-draft');
     await app.pressControl(app.t('common.save'));
     await app.expectText(app.t('sync.state.pending'));
     await app.capture('appointments-waiting');

@@ -26,7 +26,7 @@ export function describeNotification({ t, formatters, timeZone }, { type, params
         ...params,
         ...(params.startsAt && describeStart(formatters, timeZone, params.startsAt)),
         actor: actor?.displayName ?? t('common.someone'),
-        requestType: params.requestType && t(`notifications.requestTypes.${params.requestType}`),
+        requestType: params.requestType && t(`timeRequests.types.${params.requestType}`),
         channel: channel?.name ?? t('common.tabs.Chat'),
         message: params.messageId && describeMessage(t, message),
     };
