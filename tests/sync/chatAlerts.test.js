@@ -54,6 +54,36 @@ test('raises no alert for a channel that was muted before the pull', async () =>
     expect(await pullAlerts(site.phone)).toEqual([]);
 });
 
+test('raises no alert for the channel that is on screen', async () => {
+    const site = await createSiteWithPhone();
+    site.phone.deviceState.setState({ isForeground: true });
+    site.phone.getWorkspace().syncStore.setState({ openChannelId: site.project.id });
+
+    await sendLeadMessage(site);
+
+    expect(await pullAlerts(site.phone)).toEqual([]);
+});
+
+test('alerts for the open channel while the app is in the background', async () => {
+    const site = await createSiteWithPhone();
+    site.phone.getWorkspace().syncStore.setState({ openChannelId: site.project.id });
+
+    await sendLeadMessage(site);
+
+    expect(await pullAlerts(site.phone)).toHaveLength(1);
+});
+
+test('alerts for a message that is newer than a late read mark', async () => {
+    const site = await createSiteWithPhone();
+    await sendLeadMessage(site);
+    const [{ id, createdAt }] = await site.worker.listRecords('/notifications');
+    await sendLeadMessage(site, { text: 'Keep the gate clear.' });
+
+    await saveUpdate(site.phone, 'notifications', id, { readAt: createdAt });
+
+    expect(await pullAlerts(site.phone)).toMatchObject([{ body: 'Keep the gate clear.' }]);
+});
+
 test('raises no alert for a message that was deleted before the pull', async () => {
     const site = await createSiteWithPhone();
     const message = await sendLeadMessage(site);

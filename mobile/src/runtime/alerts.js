@@ -1,7 +1,6 @@
 import { createFormatters } from '../i18n/formatters';
 import { describeNotification } from '../i18n/notificationText';
 import { listUnreadNotificationsSince } from '../storage/queries/notifications';
-import { getProfileKey } from '../stores/profileStore';
 
 const MAX_SEPARATE_ALERTS = 2;
 // A burst lasts until no notification has arrived for this long.
@@ -61,21 +60,19 @@ async function presentBurst({ push, clock }, { records, t }, alerts) {
     }
 }
 
-// The server skips muted channels too, but knows nothing of a mute that is still in the Outbox.
-async function isChannelSilent({ records }, channelId) {
-    return Boolean((await records.findRecord('channelStates', channelId))?.muted);
-}
-
-async function loadTimeZone({ keyValueStorage }, userId) {
-    return JSON.parse(await keyValueStorage.getItem(getProfileKey(userId))).organization.timeZone;
+async function isChannelSilent({ records, syncStore }, channelId) {
+    const { isForeground, openChannelId } = syncStore.getState();
+    // The server skips muted channels too, but knows nothing of a mute that is still in the Outbox.
+    const isMuted = Boolean((await records.findRecord('channelStates', channelId))?.muted);
+    return isMuted || (isForeground && openChannelId === channelId);
 }
 
 /** Raises a system alert, once, for the notifications that pulls have brought. */
 export async function presentNewAlerts(services, context) {
-    const { records, t } = context;
+    const { records, profileStore, t } = context;
+    const { timeZone } = profileStore.getState().organization;
     const burstAlerts = [];
     for (const notification of await takeNewNotifications(records)) {
-        const timeZone = await loadTimeZone(services, notification.userId);
         const alert = buildAlert({ t, timeZone, getNow: services.clock.now }, notification);
         if (notification.type !== 'chat_message') {
             burstAlerts.push(alert);

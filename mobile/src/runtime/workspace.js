@@ -59,7 +59,9 @@ export async function openWorkspace(services, { client, profile, t }) {
         if (user) {
             await profileStore.saveProfile({ user });
         }
-        await presentNewAlerts(services, { records, t }).catch(services.crashReporter.reportError);
+        await presentNewAlerts(services, { records, profileStore, syncStore, t }).catch(
+            services.crashReporter.reportError,
+        );
         if (!isPushRegistered) {
             await patchProfile(client, { pushToken: await services.push.register() });
             isPushRegistered = true;

@@ -24,6 +24,10 @@ export async function notifyUsers(transaction, actor, userIds, notification) {
 export async function updateNotification(transaction, actor, write) {
     const notification = await getVisibleRow(transaction, actor, queries.VISIBLE_NOTIFICATIONS_SQL, write.docId);
     const changes = acceptLatestChanges(write, parseInput(notificationUpdateSchema, write.payload));
+    // A later message has renewed this notification since it was read offline.
+    if (notification.type === 'chat_message' && changes.readAt && changes.readAt < notification.createdAt) {
+        return;
+    }
     await queries.saveNotification(transaction, { ...notification, ...changes });
 }
 
