@@ -15,6 +15,8 @@ export default {
             record: ({ project }) => project,
             payload: { muted: true },
             allowed: MEMBERS,
+            // On the shared site, every member would keep a state with the id of the worker's.
+            isolated: true,
         },
         "mark the organization's channel as read": {
             op: 'update',
