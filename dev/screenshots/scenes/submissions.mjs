@@ -21,6 +21,10 @@ defineScene('reviewing a form', async (app) => {
     await app.signIn(LOGINS.lead);
     await app.openProject('Hall 3', 'forms');
     await app.capture('submission-cards');
+    await app.openPath('/approvals');
+    await app.expectText(t('approvals.approve'));
+    await scrollToEnd(app);
+    await app.capture('submission-approval-cards');
     await app.pressText('Daily site report');
     await app.capture('submission-review');
     await scrollToEnd(app);
