@@ -83,7 +83,7 @@ export async function openPreviewApp(page, language = 'en') {
 
         async openProject(name, section = 'overview') {
             await page.getByRole('tab', { name: t('common.tabs.Projects') }).click();
-            await findText(name).click();
+            await pressControl(name);
             await pressControl(t(`projects.sections.${section}`), 'tab');
         },
 

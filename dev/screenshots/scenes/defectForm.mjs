@@ -37,11 +37,6 @@ defineScene('recording defects offline', async (app) => {
     await app.capture('defect-form-restored');
     await app.pressControl(app.t('common.close'));
     await app.capture('defect-form-leave');
-    await app.pressControl(app.t('common.discard'));
-    await app.findText(app.t('defectForm.draft.restored')).waitFor({ state: 'hidden' });
-    await app.openPath('/sync');
-    await app.expectText(app.t('sync.syncNow'));
-    await app.capture('sync-waiting');
 });
 
 defineScene('the camera without permission', async (app) => {

@@ -13,5 +13,5 @@ export function CheckMark({ isChecked }) {
 
 const styles = StyleSheet.create({
     container: { pointerEvents: 'none' },
-    box: { width: 26, height: 26, borderRadius: 8, overflow: 'hidden' },
+    box: { width: 26, height: 26, borderRadius: 4, overflow: 'hidden' },
 });

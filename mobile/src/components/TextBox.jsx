@@ -5,7 +5,8 @@ import { colors, fonts, inputFrame, MAX_FONT_SCALE, spacing } from '../constants
 import { Icon } from './Icon';
 import { useIsInSheet } from './Sheet';
 
-export function TextBox({ icon, trailing, hasError, onBlur, style, ...inputProps }) {
+/** A `compact` multiline box starts at one line. */
+export function TextBox({ icon, trailing, compact, hasError, onBlur, style, ...inputProps }) {
     const [isFocused, setIsFocused] = useState(false);
     const Input = useIsInSheet() ? BottomSheetTextInput : TextInput;
     return (
@@ -19,7 +20,7 @@ export function TextBox({ icon, trailing, hasError, onBlur, style, ...inputProps
                     setIsFocused(false);
                     onBlur?.();
                 }}
-                style={[styles.input, inputProps.multiline && styles.multiline]}
+                style={[styles.input, inputProps.multiline && styles.multiline, compact && styles.compact]}
                 {...inputProps}
             />
             {trailing}
@@ -40,5 +41,6 @@ const styles = StyleSheet.create({
         fontSize: 15,
         color: colors.text,
     },
+    compact: { minHeight: 0 },
     multiline: { minHeight: 104, paddingVertical: spacing.md, textAlignVertical: 'top' },
 });

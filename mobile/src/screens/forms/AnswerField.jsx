@@ -49,6 +49,6 @@ export function AnswerField({ control, field, name = `answers.${field.key}`, tem
         case 'signature':
             return <SignatureField title={field.label} subtitle={templateName} {...props} />;
         default:
-            return <TextField multiline {...props} />;
+            return <TextField multiline compact {...props} />;
     }
 }
