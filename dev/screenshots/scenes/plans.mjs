@@ -123,7 +123,7 @@ defineScene('adding a plan', async (app) => {
     });
     await app.expectText('First floor.pdf');
     await app.pressControl(app.t('plans.add.submit'));
-    await app.expectText(app.t('plans.errors.fields.broken_pdf'));
+    await app.expectText(app.t('errors.fields.broken_pdf'));
     await app.capture('plan-upload-broken');
 
     await app.pressControl(app.t('plans.add.removeFile'));

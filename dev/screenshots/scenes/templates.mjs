@@ -56,7 +56,7 @@ defineScene('the first templates of a company', async (app) => {
     await app.pressText(t('templates.typeHints.select'));
     await app.fillField(t('templates.field.label'), 'Ropes and hook');
     await app.pressControl(t('common.save'));
-    await app.expectText(t('templates.errors.fields.options_required'));
+    await app.expectText(t('errors.fields.options_required'));
     await app.capture('template-no-options');
 
     await app.fillField(t('templates.field.option', { position: 1 }), 'Good');

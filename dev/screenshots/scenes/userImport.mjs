@@ -32,7 +32,7 @@ defineScene('user import', async (app) => {
     await app.capture('user-import');
 
     await chooseFile(app, 'userImport.chooseFile', Buffer.from(CREW_CSV, 'latin1'));
-    await app.expectText(app.t('userImport.errors.fields.unreadable_spreadsheet'));
+    await app.expectText(app.t('errors.fields.unreadable_spreadsheet'));
     await app.capture('user-import-unreadable');
 
     await chooseFile(app, 'userImport.chooseFile', Buffer.from('Name,Username\nAna Dumitru,ana\nAna D.,ana\n,ben'));

@@ -1,10 +1,7 @@
-import { en } from './locales/en';
-
-const listFeatureKeys = (kind, code) => Object.keys(en).map((feature) => `${feature}.errors.${kind}.${code}`);
 const BYTES_PER_MEGABYTE = 1024 ** 2;
 
 export function describeFieldError(t, code) {
-    return t([...listFeatureKeys('fields', code), `errors.fields.${code}`, 'errors.fields.invalid']);
+    return t([`errors.fields.${code}`, 'errors.fields.invalid']);
 }
 
 /** Words an ApiError, a NetworkError or a stored `{ code, details }` for the user. */
@@ -17,5 +14,5 @@ export function describeError(t, { code, details = {} }) {
     if (code === 'status_conflict') {
         replace.status = t(`defects.status.${details.status}`);
     }
-    return t([...listFeatureKeys('codes', code), `errors.codes.${code}`, 'errors.codes.unknown'], { replace });
+    return t([`errors.codes.${code}`, 'errors.codes.unknown'], { replace });
 }

@@ -78,7 +78,7 @@ export function UserAccessSection({ user }) {
     }));
 
     if (users && isLastAdmin(user, users)) {
-        return <Banner tone="blue" icon="shield" message={t('users.errors.codes.last_admin')} />;
+        return <Banner tone="blue" icon="shield" message={t('errors.codes.last_admin')} />;
     }
     return (
         <>

@@ -53,11 +53,7 @@ function UserSections({ user }) {
     const navigation = useNavigation();
     if (isAnonymized(user)) {
         return (
-            <EmptyState
-                icon="user-x"
-                title={t('users.anonymizedTitle')}
-                message={t('users.errors.codes.user_anonymized')}
-            />
+            <EmptyState icon="user-x" title={t('users.anonymizedTitle')} message={t('errors.codes.user_anonymized')} />
         );
     }
     return (
