@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { BottomBar } from '../../components/BottomBar';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { DraftNotice } from '../../components/form/DraftNotice';
 import { FormContent } from '../../components/form/FormContent';
 import { FormField } from '../../components/form/FormField';
 import { LeaveGuard } from '../../components/form/LeaveGuard';
@@ -14,7 +15,6 @@ import { Screen } from '../../components/Screen';
 import { useAction } from '../../hooks/useAction';
 import { useDraftForm } from '../../hooks/useDraftForm';
 import { showSuccess } from '../../utils/feedback';
-import { DraftNotice } from '../defectForm/DraftNotice';
 import { AttendeesInput } from './AttendeesInput';
 import { InstantInput } from './InstantInput';
 

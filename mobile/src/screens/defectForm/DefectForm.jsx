@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { BottomBar } from '../../components/BottomBar';
 import { Button } from '../../components/Button';
+import { DraftNotice } from '../../components/form/DraftNotice';
 import { FormContent } from '../../components/form/FormContent';
 import { LeaveGuard } from '../../components/form/LeaveGuard';
 import { Header } from '../../components/Header';
@@ -11,7 +12,6 @@ import { spacing } from '../../constants/theme';
 import { useAction } from '../../hooks/useAction';
 import { showSuccess } from '../../utils/feedback';
 import { DefectFields } from './DefectFields';
-import { DraftNotice } from './DraftNotice';
 
 /**
  * The screen around `form`, a `useDraftForm`. `onSave(values)` queues the writes. With `onStartNext(values)`,

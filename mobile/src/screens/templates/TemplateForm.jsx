@@ -4,6 +4,7 @@ import { BottomBar } from '../../components/BottomBar';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { CheckboxField } from '../../components/form/CheckboxField';
+import { DraftNotice } from '../../components/form/DraftNotice';
 import { FormContent } from '../../components/form/FormContent';
 import { LeaveGuard } from '../../components/form/LeaveGuard';
 import { TextField } from '../../components/form/TextField';
@@ -14,7 +15,6 @@ import { SyncBanner } from '../../components/SyncState';
 import { useAction } from '../../hooks/useAction';
 import { useDraftForm } from '../../hooks/useDraftForm';
 import { showSuccess } from '../../utils/feedback';
-import { DraftNotice } from '../defectForm/DraftNotice';
 import { FieldList } from './FieldList';
 import { templateFormSchema } from './templateFormValues';
 

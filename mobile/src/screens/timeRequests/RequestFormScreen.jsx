@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { BottomBar } from '../../components/BottomBar';
 import { Button } from '../../components/Button';
 import { DraftGate } from '../../components/form/DraftGate';
+import { DraftNotice } from '../../components/form/DraftNotice';
 import { FormContent } from '../../components/form/FormContent';
 import { LeaveGuard } from '../../components/form/LeaveGuard';
 import { Header } from '../../components/Header';
@@ -20,7 +21,6 @@ import { useServices } from '../../hooks/useRuntime';
 import { useRequestOptions } from '../../hooks/useTimeRequests';
 import { useOrganization, useWorkspace } from '../../hooks/useWorkspace';
 import { showSuccess } from '../../utils/feedback';
-import { DraftNotice } from '../defectForm/DraftNotice';
 import { RequestFields } from './RequestFields';
 import { buildInitialValues, buildPayloads, createRequestFormSchema, getTimeValues } from './requestFormValues';
 

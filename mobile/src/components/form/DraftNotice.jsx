@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Banner } from '../../components/Banner';
-import { ConfirmSheet } from '../../components/ConfirmSheet';
+import { Banner } from '../Banner';
+import { ConfirmSheet } from '../ConfirmSheet';
 import { useAction } from '../../hooks/useAction';
 
 export function DraftNotice({ onDiscard }) {
