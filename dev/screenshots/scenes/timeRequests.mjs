@@ -81,6 +81,9 @@ defineScene('night shift and absence requests', async (app) => {
     await app.capture('requests-form-error');
     await app.pressControl(t('timeRequests.form.endsNextDay'), 'checkbox');
     await app.capture('requests-form-night-shift');
+    await app.pressControl(t('common.close'));
+    await app.pressControl(t('common.discard'));
+    await app.pressControl(t('timeRequests.list.emptyAction'));
     await app.pressControl(t('timeRequests.types.absence'), 'tab');
     await app.capture('requests-form-absence');
     await pickNextMonthDay(app, 'firstDate', '15');
@@ -107,9 +110,11 @@ defineScene('request for a former project', async (app) => {
         payload,
         localFields: TIME_ENTRY_DEFAULTS,
     };
-    await app.page.evaluate((write) => {
-        const { userId, saveWrites } = globalThis.chalkline.runtime.sessionStore.getState().workspace;
-        return saveWrites([{ ...write, localFields: { ...write.localFields, userId } }]);
+    await app.page.evaluate(async (write) => {
+        const { userId, saveWrites, sync } = globalThis.chalkline.runtime.sessionStore.getState().workspace;
+        await saveWrites([{ ...write, localFields: { ...write.localFields, userId } }]);
+        await sync.syncNow();
+        await sync.waitUntilIdle();
     }, clockIn);
     await app.openPath(`/time-entries/${clockIn.docId}`);
     await app.pressControl(t('clock.refused.request'));

@@ -15,10 +15,29 @@ function renderApproval({ group, submission }) {
     return group ? <RequestApprovalCard group={group} /> : <SubmissionApprovalCard submission={submission} />;
 }
 
+function ApprovalList({ kind, emptyAction }) {
+    const { t } = useTranslation();
+    const query = useApprovals(kind);
+    return (
+        <RecordList
+            query={query}
+            getItemType={(approval) => approval.kind}
+            renderItem={renderApproval}
+            emptyState={
+                <EmptyState
+                    icon="check-circle"
+                    title={t('approvals.empty.title')}
+                    message={t(`approvals.empty.messages.${kind}`)}
+                    action={emptyAction}
+                />
+            }
+        />
+    );
+}
+
 export function ApprovalsScreen() {
     const { t } = useTranslation();
     const [kind, setKind] = useState('all');
-    const query = useApprovals(kind);
     const { data: count } = useApprovalCount();
     return (
         <Screen>
@@ -29,19 +48,10 @@ export function ApprovalsScreen() {
                     onChange={setKind}
                 />
             </Header>
-            <RecordList
+            <ApprovalList
                 key={kind}
-                query={query}
-                getItemType={(approval) => approval.kind}
-                renderItem={renderApproval}
-                emptyState={
-                    <EmptyState
-                        icon="check-circle"
-                        title={t('approvals.empty.title')}
-                        message={t(`approvals.empty.messages.${kind}`)}
-                        action={count > 0 && { label: t('common.seeAll'), onPress: () => setKind('all') }}
-                    />
-                }
+                kind={kind}
+                emptyAction={count > 0 && { label: t('common.seeAll'), onPress: () => setKind('all') }}
             />
         </Screen>
     );

@@ -13,6 +13,7 @@ export function RequestFacts({ requests, project }) {
     const getUser = useUserLookup();
     const [{ userId, projectId, entryId, status, createdAt }] = requests;
     const author = getUser(userId);
+    const isFormerProject = Boolean(projectId) && !project;
     const reviewerText =
         project && project.leadId !== userId
             ? t('timeRequests.detail.leadDecides', { name: getUser(project.leadId).displayName })
@@ -26,8 +27,8 @@ export function RequestFacts({ requests, project }) {
             />
             <ListRow
                 icon="layers"
-                title={projectId ? (project?.name ?? t('time.formerProject')) : t('timeRequests.noProject')}
-                subtitle={status === 'pending' && reviewerText}
+                title={isFormerProject ? t('time.formerProject') : (project?.name ?? t('timeRequests.noProject'))}
+                subtitle={status === 'pending' && !isFormerProject && reviewerText}
             />
             {Boolean(entryId) && requests.length === 1 && (
                 <ListRow
