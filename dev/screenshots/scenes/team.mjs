@@ -19,7 +19,7 @@ defineScene('team hours and timesheet', async (app) => {
 
     await app.pressControl(t('team.timesheet.title'));
     await app.capture('team-timesheet');
-    await app.pressText(t('team.timesheet.everyone'));
+    await app.pressControl(`${t('team.timesheet.person')}: ${t('team.timesheet.everyone')}`);
     await app.capture('team-timesheet-person');
     await app.pressText('Ana Dumitru');
     await app.pressControl(t('team.timesheet.share'));

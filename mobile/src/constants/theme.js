@@ -4,6 +4,7 @@ export const colors = {
     tint: '#E8F1FC',
     accent: '#F59E0B',
     page: '#F4F7FB',
+    transparentPage: '#F4F7FB00',
     card: '#FFFFFF',
     fill: '#EEF2F7',
     divider: '#E2E8F0',

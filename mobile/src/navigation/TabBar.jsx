@@ -1,3 +1,4 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../components/AppText';
@@ -36,21 +37,29 @@ export function TabBar({ tabs, state, navigation, insets }) {
         navigation.navigate(name);
     }
 
+    const bottom = Math.max(insets.bottom, spacing.md);
     return (
-        <View role="tablist" style={[styles.bar, { bottom: Math.max(insets.bottom, spacing.md) }]}>
-            {tabs.map((tab, index) => (
-                <TabButton
-                    key={tab.name}
-                    tab={tab}
-                    isSelected={index === state.index}
-                    onPress={() => selectTab(tab.name)}
-                />
-            ))}
-        </View>
+        <>
+            <LinearGradient
+                colors={[colors.transparentPage, colors.page, colors.page]}
+                style={[styles.fade, { height: bottom + TAB_BAR_HEIGHT }]}
+            />
+            <View role="tablist" style={[styles.bar, { bottom }]}>
+                {tabs.map((tab, index) => (
+                    <TabButton
+                        key={tab.name}
+                        tab={tab}
+                        isSelected={index === state.index}
+                        onPress={() => selectTab(tab.name)}
+                    />
+                ))}
+            </View>
+        </>
     );
 }
 
 const styles = StyleSheet.create({
+    fade: { position: 'absolute', left: 0, right: 0, bottom: 0, pointerEvents: 'none' },
     bar: {
         position: 'absolute',
         left: spacing.md,
