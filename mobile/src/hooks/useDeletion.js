@@ -1,7 +1,9 @@
 import { getLocalDate } from '@chalkline/domain/dates';
 import { getDeletionDueAt } from '@chalkline/domain/deletion';
 import { deleteDeletionRequest, postAnonymize, postDeletionRequest } from '../api/deletion';
+import { findEntryRange } from '../storage/queries/entryRange';
 import { useFormatters } from './useFormatters';
+import { useRecordQuery } from './useRecords';
 import { useOrganization, useWorkspace } from './useWorkspace';
 
 export function useDeletionActions() {
@@ -31,4 +33,18 @@ export function useDeletionDates({ deletionRequestedAt }) {
         requestDate: formatDate(getLocalDate(deletionRequestedAt, timeZone), 'dayMonthYear'),
         dueDate: formatDate(getLocalDate(getDeletionDueAt(deletionRequestedAt), timeZone), 'dayMonthYear'),
     };
+}
+
+/** Returns the `{ from, to }` days that cover all of a user's time entries, or null if there are none. */
+export function useTimesheetPeriod(userId) {
+    const { timeZone } = useOrganization();
+    const { data: range } = useRecordQuery({
+        name: 'entryRange',
+        collections: ['timeEntries'],
+        read: findEntryRange,
+        params: { userId },
+    });
+    return range
+        ? { from: getLocalDate(range.firstStart, timeZone), to: getLocalDate(range.lastStart, timeZone) }
+        : null;
 }

@@ -1,15 +1,7 @@
-import { useAction } from './useAction';
-import { useRecordQuery } from './useRecords';
-import { useWorkspace } from './useWorkspace';
+import { useSetting } from './useSetting';
 
 /** Remembers, until sign-out, that the user has hidden the hint `name`. `isVisible` is false while that loads. */
 export function useDismissal(name) {
-    const { records } = useWorkspace();
-    const settingName = `dismissed/${name}`;
-    const query = useRecordQuery({ name: settingName, read: () => records.getSetting(settingName) });
-    const dismissal = useAction(async () => {
-        await records.saveSetting(settingName, true);
-        await query.refetch();
-    });
-    return { isVisible: query.data === null, dismissHint: () => dismissal.run() };
+    const [isDismissed, saveIsDismissed] = useSetting(`dismissed/${name}`, false);
+    return { isVisible: isDismissed === false, dismissHint: () => saveIsDismissed(true) };
 }

@@ -49,13 +49,13 @@ export function useDocument({ storageKey, name, mimeType }) {
         }
     }
 
-    const handOver = useAction(async (receiveFile) => {
+    const download = useAction(async (onDownloaded) => {
         const path = await loadPath();
         // A long download must not interrupt a user who has moved on.
         if (navigation.isFocused()) {
-            await receiveFile({ path, name, mimeType });
+            await onDownloaded({ path, name, mimeType });
         }
     });
 
-    return { open: () => handOver.run(openFile), share: () => handOver.run(sharing.shareFile), progress };
+    return { open: () => download.run(openFile), share: () => download.run(sharing.shareFile), progress };
 }

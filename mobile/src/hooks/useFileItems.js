@@ -1,8 +1,6 @@
 import { isUsedByDefect, listAdjacentPhotos, listFileItems } from '../storage/queries/fileItems';
-import { useAction } from './useAction';
 import { useDebouncedValue } from './useDebouncedValue';
 import { usePagedRecordQuery, useRecordQuery } from './useRecords';
-import { useWorkspace } from './useWorkspace';
 
 const SEARCH_DELAY_MS = 200;
 
@@ -61,19 +59,4 @@ export function useIsUsedByDefect({ id, projectId }) {
         read: isUsedByDefect,
         params: { id, projectId },
     });
-}
-
-/** `layout` is 'grid' or 'list', or undefined until the user's last choice has been read. */
-export function useFileLayout() {
-    const workspace = useWorkspace();
-    const { data: layout, refetch } = useRecordQuery({
-        name: 'fileLayout',
-        collections: null,
-        read: async (records) => (await records.getSetting('fileLayout')) ?? 'grid',
-    });
-    const save = useAction(async (nextLayout) => {
-        await workspace.records.saveSetting('fileLayout', nextLayout);
-        await refetch();
-    });
-    return { layout, setLayout: save.run };
 }

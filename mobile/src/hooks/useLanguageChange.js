@@ -1,10 +1,10 @@
 import { isRequestError } from '../api/errors';
-import { patchProfile } from '../api/profile';
+import { saveUnsentLocale, sendUnsentLocale } from '../runtime/unsentLocale';
 import { useErrorHandler } from './useErrorHandler';
 import { useRuntime } from './useRuntime';
 import { useWorkspace } from './useWorkspace';
 
-/** Returns `changeLanguage(locale)`. It works offline and signed out, so a failed `PATCH /me` is not an error. */
+/** Returns `changeLanguage(locale)`. A failed request is not an error, because the next sync repeats it. */
 export function useLanguageChange() {
     const { setLanguage } = useRuntime();
     const workspace = useWorkspace();
@@ -14,7 +14,8 @@ export function useLanguageChange() {
         try {
             await setLanguage(locale);
             if (workspace) {
-                await patchProfile(workspace.client, { locale });
+                await saveUnsentLocale(workspace.records, locale);
+                await sendUnsentLocale(workspace);
             }
         } catch (error) {
             if (!isRequestError(error)) {

@@ -59,7 +59,7 @@ function buildUpdateWrites(baseFields, fields) {
 /** Saves the values of the Project form, whose `coverPhotos` holds one photo or none. */
 export function useProjectWrites() {
     const workspace = useWorkspace();
-    const { saveWrites } = workspace;
+    const { records, saveWrites } = workspace;
 
     async function buildCoverWrites(projectId, photos, basePhotos = []) {
         if (photos[0]?.id === basePhotos[0]?.id) {
@@ -67,13 +67,6 @@ export function useProjectWrites() {
         }
         const photoWrites = await buildPhotoWrites(workspace, projectId, photos);
         return [...photoWrites, buildCoverWrite(projectId, photos[0]?.id ?? null)];
-    }
-
-    async function createProject({ id, coverPhotos, ...fields }) {
-        await saveWrites([
-            { op: 'create', collection: 'projects', docId: id, payload: { ...PROJECT_DEFAULTS, ...fields } },
-            ...(await buildCoverWrites(id, coverPhotos)),
-        ]);
     }
 
     async function updateProject({ coverPhotos, ...fields }, baseValues) {
@@ -86,9 +79,28 @@ export function useProjectWrites() {
         }
     }
 
+    async function createProject(values) {
+        const { id, coverPhotos, ...fields } = values;
+        // The draft outlives its project if the app is killed between saving one and removing the other.
+        const savedProject = await records.findRecord('projects', id);
+        if (savedProject) {
+            await updateProject(values, savedProject);
+            return;
+        }
+        await saveWrites([
+            { op: 'create', collection: 'projects', docId: id, payload: { ...PROJECT_DEFAULTS, ...fields } },
+            ...(await buildCoverWrites(id, coverPhotos)),
+        ]);
+    }
+
+    function addMember(project, userId) {
+        return saveWrites(buildUpdateWrites(project, { id: project.id, memberIds: [...project.memberIds, userId] }));
+    }
+
     return {
         createProject,
         updateProject,
+        addMember,
         setCoverPhoto: (photo) => saveWrites([buildCoverWrite(photo.projectId, photo.id)]),
     };
 }

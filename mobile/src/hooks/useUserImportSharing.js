@@ -1,9 +1,9 @@
-import { getIdentifier } from '@chalkline/domain/users';
 import { useTranslation } from 'react-i18next';
 import { getCacheDirectory } from '../storage/mediaCache';
 import { useAction } from './useAction';
+import { useInvitationText } from './useInvitationText';
 import { useServices } from './useRuntime';
-import { useOrganization, useWorkspace } from './useWorkspace';
+import { useWorkspace } from './useWorkspace';
 
 const INVITATION_SEPARATOR = `\n\n${'-'.repeat(30)}\n\n`;
 
@@ -12,18 +12,10 @@ export function useUserImportSharing() {
     const { t } = useTranslation();
     const { files, sharing } = useServices();
     const { userId } = useWorkspace();
-    const organization = useOrganization();
+    const getInvitationText = useInvitationText();
 
     function buildInvitations(rows) {
-        const invitations = rows.map(({ user, signInCode }) =>
-            t('users.code.shareText', {
-                name: user.displayName,
-                organization: organization.name,
-                identifier: getIdentifier(user),
-                signInCode,
-            }),
-        );
-        return invitations.join(INVITATION_SEPARATOR);
+        return rows.map(getInvitationText).join(INVITATION_SEPARATOR);
     }
 
     const shareAsText = useAction((rows) => sharing.shareText(buildInvitations(rows)));

@@ -1,5 +1,6 @@
 import { getLocalDate, getLocalTime } from '@chalkline/domain/dates';
 import { joinDetails } from '../utils/text';
+import { localizeUser } from './userName';
 
 function describeMessage(t, message) {
     if (!message) {
@@ -25,7 +26,7 @@ export function describeNotification({ t, formatters, timeZone }, { type, params
     const replace = {
         ...params,
         ...(params.startsAt && describeStart(formatters, timeZone, params.startsAt)),
-        actor: actor?.displayName ?? t('common.someone'),
+        actor: actor ? localizeUser(t, actor).displayName : t('common.someone'),
         requestType: params.requestType && t(`timeRequests.types.${params.requestType}`),
         channel: channel?.name ?? t('common.tabs.Chat'),
         message: params.messageId && describeMessage(t, message),

@@ -2,6 +2,7 @@ import { profileUpdateSchema } from '@chalkline/domain/users';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/Card';
 import { DraftGate } from '../../components/form/DraftGate';
+import { DraftNotice } from '../../components/form/DraftNotice';
 import { LeaveGuard } from '../../components/form/LeaveGuard';
 import { TextField } from '../../components/form/TextField';
 import { useAccountWrites } from '../../hooks/useAccount';
@@ -17,6 +18,7 @@ function NameForm({ draft }) {
     const save = useSaveChanges(form, useAccountWrites().updateProfile);
     return (
         <OnlineFormScreen title={t('account.name.title')} submit={save}>
+            {form.isRestored && <DraftNotice onDiscard={() => form.resetDraft({ displayName })} />}
             <Card>
                 <TextField
                     control={form.control}

@@ -3,6 +3,7 @@ import { organizationUpdateSchema } from '@chalkline/domain/users';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/Card';
 import { DraftGate } from '../../components/form/DraftGate';
+import { DraftNotice } from '../../components/form/DraftNotice';
 import { FormField } from '../../components/form/FormField';
 import { LeaveGuard } from '../../components/form/LeaveGuard';
 import { TextField } from '../../components/form/TextField';
@@ -20,6 +21,7 @@ function OrganizationForm({ draft }) {
     const save = useSaveChanges(form, useAccountWrites().updateOrganization);
     return (
         <OnlineFormScreen title={t('account.organization.title')} submit={save}>
+            {form.isRestored && <DraftNotice onDiscard={() => form.resetDraft({ name, timeZone })} />}
             <Card>
                 <TextField
                     control={form.control}

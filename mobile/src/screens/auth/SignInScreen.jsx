@@ -25,7 +25,13 @@ export function SignInScreen({ navigation }) {
     const passwordRef = useRef(null);
     const [error, setError] = useState(null);
     const [isPickingLanguage, setIsPickingLanguage] = useState(false);
-    const signIn = useAction(handleSubmit(runtime.signIn), { onError: setError });
+
+    function submitCredentials() {
+        setError(null);
+        return handleSubmit(runtime.signIn)();
+    }
+
+    const signIn = useAction(submitCredentials, { onError: setError });
     const openScreen = (name) => navigation.navigate(name, { identifier: getValues('identifier') });
 
     return (

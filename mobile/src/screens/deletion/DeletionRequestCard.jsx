@@ -1,8 +1,6 @@
-import { addDaysToDate } from '@chalkline/domain/dates';
 import { getIdentifier } from '@chalkline/domain/users';
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Avatar } from '../../components/Avatar';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
@@ -11,27 +9,8 @@ import { IconText } from '../../components/IconText';
 import { ListRow } from '../../components/ListRow';
 import { spacing, tones } from '../../constants/theme';
 import { useDeletionDates } from '../../hooks/useDeletion';
-import { useFormatters } from '../../hooks/useFormatters';
-import { useOrganization } from '../../hooks/useWorkspace';
 import { joinDetails } from '../../utils/text';
-
-// A missing-entry request can reach back to before the organization was set up.
-const TIMESHEET_LEAD_DAYS = 366;
-
-function TimesheetButton({ userId }) {
-    const { t } = useTranslation();
-    const navigation = useNavigation();
-    const { getToday } = useFormatters();
-    const from = addDaysToDate(useOrganization().createdAt.slice(0, 10), -TIMESHEET_LEAD_DAYS);
-    return (
-        <Button
-            icon="download"
-            label={t('deletion.requests.saveTimesheet')}
-            style={styles.button}
-            onPress={() => navigation.navigate('Timesheet', { userId, from, to: getToday() })}
-        />
-    );
-}
+import { TimesheetButton } from './TimesheetButton';
 
 export function DeletionRequestCard({ user, isLastAdmin, onErase }) {
     const { t } = useTranslation();
@@ -53,8 +32,15 @@ export function DeletionRequestCard({ user, isLastAdmin, onErase }) {
                     <IconText icon="clock" variant="body" color={tones.amber.text} numberOfLines={2}>
                         {t('deletion.requests.dueOn', dates)}
                     </IconText>
-                    <TimesheetButton userId={user.id} />
-                    <Button variant="danger" icon="trash-2" label={t('deletion.requests.eraseNow')} onPress={onErase} />
+                    <View style={styles.buttons}>
+                        <TimesheetButton userId={user.id} />
+                        <Button
+                            variant="danger"
+                            icon="trash-2"
+                            label={t('deletion.requests.eraseNow')}
+                            onPress={onErase}
+                        />
+                    </View>
                 </>
             )}
         </Card>
@@ -63,5 +49,5 @@ export function DeletionRequestCard({ user, isLastAdmin, onErase }) {
 
 const styles = StyleSheet.create({
     card: { gap: spacing.sm, paddingTop: 6 },
-    button: { marginTop: spacing.sm },
+    buttons: { gap: spacing.sm, marginTop: spacing.sm },
 });

@@ -16,6 +16,7 @@ import { useCurrentUser } from '../../hooks/useWorkspace';
 import { showSuccess } from '../../utils/feedback';
 import { ConnectionNotice } from '../account/ConnectionNotice';
 import { DeletionRequestCard } from './DeletionRequestCard';
+import { TimesheetButton } from './TimesheetButton';
 
 function EraseSheet({ user, onClose }) {
     const { t } = useTranslation();
@@ -34,7 +35,9 @@ function EraseSheet({ user, onClose }) {
             isBusy={erase.isPending}
             onConfirm={erase.run}
             onClose={onClose}
-        />
+        >
+            <TimesheetButton userId={user.id} onOpen={onClose} />
+        </ConfirmSheet>
     );
 }
 

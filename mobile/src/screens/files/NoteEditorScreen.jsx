@@ -5,6 +5,7 @@ import { BottomBar } from '../../components/BottomBar';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { DraftGate } from '../../components/form/DraftGate';
+import { DraftNotice } from '../../components/form/DraftNotice';
 import { FormContent } from '../../components/form/FormContent';
 import { FormField } from '../../components/form/FormField';
 import { LeaveGuard } from '../../components/form/LeaveGuard';
@@ -48,6 +49,7 @@ function NoteForm({ title, projectId, note, draft }) {
         <Screen>
             <Header leading="close" title={title} subtitle={project?.name} />
             <FormContent>
+                {form.isRestored && <DraftNotice onDiscard={() => form.resetDraft(initialValues)} />}
                 <Card>
                     <TextField
                         control={form.control}

@@ -11,9 +11,10 @@ import { RecordList } from '../../components/RecordList';
 import { Screen } from '../../components/Screen';
 import { SectionHeader } from '../../components/SectionHeader';
 import { spacing } from '../../constants/theme';
-import { useFileLayout, useHasFiles, useProjectFiles } from '../../hooks/useFileItems';
+import { useHasFiles, useProjectFiles } from '../../hooks/useFileItems';
 import { useFailedFileChanges } from '../../hooks/useFileUpload';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useSetting } from '../../hooks/useSetting';
 import { useOrganization } from '../../hooks/useWorkspace';
 import { AddFileButton } from './AddFileButton';
 import { FileCard } from './FileCard';
@@ -59,7 +60,7 @@ export function ProjectFilesSection({ project, renderHeader }) {
     const { t } = useTranslation();
     const { timeZone } = useOrganization();
     const [filter, setFilter] = useState(EMPTY_FILE_FILTER);
-    const { layout, setLayout } = useFileLayout();
+    const [layout, saveLayout] = useSetting('fileLayout', 'grid');
     const { data: hasFiles } = useHasFiles(project.id);
     const query = useProjectFiles(project.id, filter);
     const listRef = useRef(null);
@@ -75,9 +76,9 @@ export function ProjectFilesSection({ project, renderHeader }) {
     }
 
     const layoutButton = isList ? (
-        <IconButton icon="grid" label={t('files.showGrid')} onPress={() => setLayout('grid')} />
+        <IconButton icon="grid" label={t('files.showGrid')} onPress={() => saveLayout('grid')} />
     ) : (
-        <IconButton icon="list" label={t('files.showList')} onPress={() => setLayout('list')} />
+        <IconButton icon="list" label={t('files.showList')} onPress={() => saveLayout('list')} />
     );
     const listHeader = (
         <>

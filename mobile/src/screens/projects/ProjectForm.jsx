@@ -6,6 +6,7 @@ import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { ChoiceField } from '../../components/form/ChoiceField';
 import { DateField } from '../../components/form/DateField';
+import { DraftNotice } from '../../components/form/DraftNotice';
 import { FormContent } from '../../components/form/FormContent';
 import { LeaveGuard } from '../../components/form/LeaveGuard';
 import { TextField } from '../../components/form/TextField';
@@ -21,6 +22,10 @@ import { projectFormSchema, toFormValues } from './projectFormValues';
 import { ProjectSiteFields } from './ProjectSiteFields';
 import { ProjectTeamFields } from './ProjectTeamFields';
 
+function isNumberTaken(projects, { id, number }) {
+    return number !== '' && projects.some((project) => project.number === number && project.id !== id);
+}
+
 /** `onSave(values, baseValues)` queues the write. */
 export function ProjectForm({ title, draft, project, onSave }) {
     const { t } = useTranslation();
@@ -31,10 +36,7 @@ export function ProjectForm({ title, draft, project, onSave }) {
 
     const save = useAction(
         form.handleSubmit(async (values) => {
-            if (
-                values.number !== '' &&
-                projects.some(({ id, number }) => number === values.number && id !== values.id)
-            ) {
+            if (isNumberTaken(projects, values)) {
                 form.setError('number', { message: 'duplicate' }, { shouldFocus: true });
                 return;
             }
@@ -49,6 +51,7 @@ export function ProjectForm({ title, draft, project, onSave }) {
         <Screen>
             <Header leading="close" title={title} subtitle={project.name} />
             <FormContent>
+                {form.isRestored && <DraftNotice onDiscard={() => form.resetDraft(toFormValues(project))} />}
                 <Card>
                     <TextField {...getFieldProps('name')} />
                     <TextField

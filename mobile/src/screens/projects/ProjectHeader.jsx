@@ -33,6 +33,7 @@ function SectionTab({ section, isSelected, ...props }) {
 }
 
 export function ProjectHeader({ project, sections, selectedSection, onSelectSection, actions }) {
+    const { t } = useTranslation();
     const getUser = useUserLookup();
     const dates = useProjectDates(project);
     const tabScrollerRef = useRef(null);
@@ -47,7 +48,7 @@ export function ProjectHeader({ project, sections, selectedSection, onSelectSect
             <View style={styles.facts}>
                 <View style={styles.spacedRow}>
                     <IconText icon="map-pin" color={colors.onDark}>
-                        {project.address || '–'}
+                        {project.address || t('projects.noAddress')}
                     </IconText>
                     <ProjectStatusChip status={project.status} />
                 </View>

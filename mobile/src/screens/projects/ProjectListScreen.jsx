@@ -44,6 +44,27 @@ function NoProjects({ onCreate }) {
     );
 }
 
+function NoMatches({ projects, filter, onFilterChange }) {
+    const { t } = useTranslation();
+    const completedFilter = { ...filter, status: 'completed' };
+    // The default filter hides completed projects, so resetting it would not reveal them.
+    if (filter.status === 'current' && projects.some((project) => matchesFilter(project, completedFilter))) {
+        return (
+            <EmptyState
+                icon="archive"
+                title={t('projects.onlyCompleted.title')}
+                message={t('projects.onlyCompleted.message')}
+                action={{
+                    label: t('projects.onlyCompleted.action'),
+                    icon: 'archive',
+                    onPress: () => onFilterChange(completedFilter),
+                }}
+            />
+        );
+    }
+    return <NoResults onReset={() => onFilterChange(DEFAULT_FILTER)} />;
+}
+
 export function ProjectListScreen({ navigation }) {
     const { t } = useTranslation();
     const query = useProjects();
@@ -96,7 +117,7 @@ export function ProjectListScreen({ navigation }) {
                 renderItem={(project) => <ProjectCard project={project} />}
                 emptyState={
                     hasProjects ? (
-                        <NoResults onReset={() => setFilter(DEFAULT_FILTER)} />
+                        <NoMatches projects={query.data} filter={filter} onFilterChange={setFilter} />
                     ) : (
                         <NoProjects onCreate={openNewProject} />
                     )

@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
@@ -84,13 +84,15 @@ function ChangeActions({ change }) {
 export function FailedChangeScreen({ route, navigation }) {
     const { t } = useTranslation();
     const change = useSyncState((state) => state.unsentChanges.find(({ id }) => id === route.params.changeId));
+    const isFocused = useIsFocused();
     const isResolved = !change;
 
+    // A change can also resolve while its record is open above this screen.
     useEffect(() => {
-        if (isResolved) {
+        if (isResolved && isFocused) {
             navigation.popTo('Sync');
         }
-    }, [isResolved, navigation]);
+    }, [isResolved, isFocused, navigation]);
 
     return (
         <Screen>

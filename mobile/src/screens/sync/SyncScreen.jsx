@@ -1,45 +1,42 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
 import { Header, LEAD_CARD_OVERLAP } from '../../components/Header';
-import { IconTile } from '../../components/IconTile';
 import { RecordList } from '../../components/RecordList';
 import { Screen } from '../../components/Screen';
 import { SectionHeader } from '../../components/SectionHeader';
+import { SummaryCard } from '../../components/SummaryCard';
 import { spacing } from '../../constants/theme';
 import { useAction } from '../../hooks/useAction';
 import { useSyncState, useWorkspace } from '../../hooks/useWorkspace';
+import { describeError } from '../../i18n/errorText';
+import { showError } from '../../utils/feedback';
 import { FailedChangeCard } from './FailedChangeCard';
 import { useSyncSummary } from './useSyncSummary';
 import { WaitingChangeCard } from './WaitingChangeCard';
 
-function SummaryCard() {
+function SyncSummaryCard() {
     const { t } = useTranslation();
+    const { sync, syncStore } = useWorkspace();
     const { icon, tone, title, message, lastSyncText } = useSyncSummary();
-    const syncNow = useAction(useWorkspace().sync.syncNow);
+
+    const syncNow = useAction(async () => {
+        await sync.syncNow();
+        const { lastError } = syncStore.getState();
+        if (lastError) {
+            showError(describeError(t, lastError));
+        }
+    });
+
     return (
-        <Card lead>
-            <View style={styles.summary}>
-                <IconTile icon={icon} tone={tone} size={64} round />
-                <AppText variant="heading" centered style={styles.summaryTitle}>
-                    {title}
-                </AppText>
-                <AppText secondary centered>
-                    {message}
-                </AppText>
-                <AppText secondary centered>
-                    {lastSyncText}
-                </AppText>
-            </View>
+        <SummaryCard icon={icon} tone={tone} title={title} message={`${message}\n${lastSyncText}`}>
             <Button
                 icon="refresh-cw"
                 label={t('sync.syncNow')}
                 isBusy={syncNow.isPending}
                 onPress={() => syncNow.run()}
             />
-        </Card>
+        </SummaryCard>
     );
 }
 
@@ -78,7 +75,7 @@ export function SyncScreen() {
             <RecordList
                 overlapsHeader
                 query={{ data: [...failedChanges, ...waitingChanges] }}
-                header={<SummaryCard />}
+                header={<SyncSummaryCard />}
                 renderItem={renderChange}
                 ListEmptyComponent={null}
             />
@@ -88,6 +85,4 @@ export function SyncScreen() {
 
 const styles = StyleSheet.create({
     item: { gap: spacing.md },
-    summary: { alignItems: 'center', paddingTop: spacing.xs },
-    summaryTitle: { marginTop: 10 },
 });

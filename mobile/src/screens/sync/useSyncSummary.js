@@ -6,6 +6,7 @@ const STATUS_STYLES = {
     failed: { icon: 'alert-circle', tone: 'red' },
     waiting: { icon: 'upload-cloud', tone: 'blue' },
     offline: { icon: 'wifi-off', tone: 'amber' },
+    interrupted: { icon: 'cloud-off', tone: 'amber' },
     loading: { icon: 'refresh-cw', tone: 'blue' },
     synced: { icon: 'check-circle', tone: 'green' },
 };
@@ -14,8 +15,11 @@ function getSyncStatus({ unsentChanges, isOnline, lastError, lastSyncAt }) {
     if (unsentChanges.length > 0) {
         return unsentChanges.some((change) => change.error) ? 'failed' : 'waiting';
     }
-    if (!isOnline || lastError) {
+    if (!isOnline) {
         return 'offline';
+    }
+    if (lastError) {
+        return 'interrupted';
     }
     return lastSyncAt ? 'synced' : 'loading';
 }

@@ -3,6 +3,7 @@ import { isAnonymized } from '@chalkline/domain/users';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/Card';
 import { DraftGate } from '../../components/form/DraftGate';
+import { DraftNotice } from '../../components/form/DraftNotice';
 import { LeaveGuard } from '../../components/form/LeaveGuard';
 import { RecordGate } from '../../components/RecordGate';
 import { useDraftForm } from '../../hooks/useDraftForm';
@@ -21,6 +22,7 @@ function EditUserForm({ draft, user }) {
     const save = useSaveChanges(form, (changes) => updateUser(user.id, changes));
     return (
         <OnlineFormScreen title={t('users.edit.title')} subtitle={user.displayName} submit={save}>
+            {form.isRestored && <DraftNotice onDiscard={() => form.resetDraft(toFormValues(user))} />}
             <Card>
                 <UserFields form={form} />
             </Card>

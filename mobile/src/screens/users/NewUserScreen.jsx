@@ -8,6 +8,7 @@ import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { ChoiceField } from '../../components/form/ChoiceField';
 import { DraftGate } from '../../components/form/DraftGate';
+import { DraftNotice } from '../../components/form/DraftNotice';
 import { LeaveGuard } from '../../components/form/LeaveGuard';
 import { useDraftForm } from '../../hooks/useDraftForm';
 import { useOnlineSubmit } from '../../hooks/useOnlineSubmit';
@@ -19,11 +20,13 @@ import { SignInCodeSheet } from './SignInCodeSheet';
 import { UserFields } from './UserFields';
 import { toFormValues, userFormSchema } from './userFormValues';
 
+const INITIAL_VALUES = toFormValues({ role: 'worker' });
+
 function NewUserForm({ draft }) {
     const { t } = useTranslation();
     const navigation = useNavigation();
     const { createUser } = useUserWrites();
-    const form = useDraftForm({ draft, schema: userFormSchema, initialValues: toFormValues({ role: 'worker' }) });
+    const form = useDraftForm({ draft, schema: userFormSchema, initialValues: INITIAL_VALUES });
     const role = useWatch({ control: form.control, name: 'role' });
     const nameRef = useRef(null);
     const [invitation, setInvitation] = useState(null);
@@ -31,8 +34,7 @@ function NewUserForm({ draft }) {
     const save = useOnlineSubmit(form, async (values) => {
         setInvitation(await createUser(values));
         showSuccess(t('users.new.saved'));
-        form.reset(toFormValues({ role }));
-        await form.removeDraft();
+        await form.resetDraft(toFormValues({ role }));
     });
 
     function startNextUser() {
@@ -42,6 +44,7 @@ function NewUserForm({ draft }) {
 
     return (
         <OnlineFormScreen title={t('users.new.title')} submit={save} submitLabel={t('users.new.submit')}>
+            {form.isRestored && <DraftNotice onDiscard={() => form.resetDraft(INITIAL_VALUES)} />}
             <Card>
                 <UserFields form={form} nameRef={nameRef} />
                 <ChoiceField

@@ -7,21 +7,14 @@ import { IconText } from '../../components/IconText';
 import { Sheet } from '../../components/Sheet';
 import { colors, radii, spacing } from '../../constants/theme';
 import { useAction } from '../../hooks/useAction';
+import { useInvitationText } from '../../hooks/useInvitationText';
 import { useServices } from '../../hooks/useRuntime';
-import { useOrganization } from '../../hooks/useWorkspace';
 
 /** Shows a new sign-in code. Children are further buttons. */
 export function SignInCodeSheet({ user, signInCode, onClose, children }) {
-    const { t, i18n } = useTranslation();
+    const { t } = useTranslation();
     const shareText = useAction(useServices().sharing.shareText);
-    const message = t('users.code.shareText', {
-        lng: user.locale ?? i18n.language,
-        name: user.displayName,
-        organization: useOrganization().name,
-        identifier: getIdentifier(user),
-        signInCode,
-    });
-
+    const getInvitationText = useInvitationText();
     return (
         <Sheet title={t('users.code.title', { name: user.displayName })} onClose={onClose}>
             <View style={styles.codeBox}>
@@ -34,7 +27,11 @@ export function SignInCodeSheet({ user, signInCode, onClose, children }) {
             </View>
             <AppText secondary>{t('users.code.message')}</AppText>
             <View style={styles.buttons}>
-                <Button icon="share" label={t('users.code.share')} onPress={() => shareText.run(message)} />
+                <Button
+                    icon="share"
+                    label={t('users.code.share')}
+                    onPress={() => shareText.run(getInvitationText({ user, signInCode }))}
+                />
                 {children}
             </View>
         </Sheet>

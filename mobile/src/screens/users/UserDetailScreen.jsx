@@ -3,50 +3,25 @@ import { isAnonymized } from '@chalkline/domain/users';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppText } from '../../components/AppText';
 import { BottomBar } from '../../components/BottomBar';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { Header, LEAD_CARD_OVERLAP } from '../../components/Header';
-import { ListRow } from '../../components/ListRow';
 import { RecordGate } from '../../components/RecordGate';
-import { RowGroup } from '../../components/RowGroup';
 import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
 import { SectionHeader } from '../../components/SectionHeader';
 import { useAction } from '../../hooks/useAction';
-import { useCurrentProjects } from '../../hooks/useProjects';
 import { useRecord } from '../../hooks/useRecords';
 import { useUserWrites } from '../../hooks/useUserWrites';
 import { useCurrentUser } from '../../hooks/useWorkspace';
-import { joinDetails } from '../../utils/text';
+import { localizeUser } from '../../i18n/userName';
 import { ConnectionNotice } from '../account/ConnectionNotice';
 import { SignInCodeSheet } from './SignInCodeSheet';
 import { UserAccessSection } from './UserAccessSection';
 import { UserFacts } from './UserFacts';
+import { UserProjects } from './UserProjects';
 import { UserSummaryCard } from './UserSummaryCard';
-
-function UserProjects({ user }) {
-    const { t } = useTranslation();
-    const navigation = useNavigation();
-    const projects = useCurrentProjects().filter((project) => project.memberIds.includes(user.id));
-    if (projects.length === 0) {
-        return <AppText secondary>{t('users.noProjects')}</AppText>;
-    }
-    return (
-        <RowGroup>
-            {projects.map((project) => (
-                <ListRow
-                    key={project.id}
-                    icon="layers"
-                    title={project.name}
-                    subtitle={joinDetails([project.number, project.leadId === user.id && t('common.roles.lead')])}
-                    onPress={() => navigation.navigate('ProjectDetail', { projectId: project.id })}
-                />
-            ))}
-        </RowGroup>
-    );
-}
 
 function UserSections({ user }) {
     const { t } = useTranslation();
@@ -67,7 +42,6 @@ function UserSections({ user }) {
             <UserFacts user={user} />
             <SectionHeader title={t('users.access')} />
             <UserAccessSection user={user} />
-            <SectionHeader title={t('common.tabs.Projects')} />
             <UserProjects user={user} />
         </>
     );
@@ -103,7 +77,7 @@ export function UserDetailScreen({ route }) {
                 <Screen key={user.id}>
                     <Header title={title} overlap={LEAD_CARD_OVERLAP} />
                     <ScrollContent overlapsHeader>
-                        <UserSummaryCard user={user} />
+                        <UserSummaryCard user={localizeUser(t, user)} />
                         <UserSections user={user} />
                     </ScrollContent>
                     {user.active && <NewCodeBar user={user} />}
