@@ -14,6 +14,8 @@ const breakSchema = z
     .object({ startsAt: timestampSchema, endsAt: timestampSchema.nullable().default(null) })
     .refine(({ startsAt, endsAt }) => endsAt === null || endsAt >= startsAt, 'end_before_start');
 
+export const breaksSchema = z.array(breakSchema).max(MAX_BREAK_COUNT).default([]);
+
 export const clockInSchema = z.object({
     projectId: idSchema,
     clockIn: timestampSchema,
@@ -23,7 +25,7 @@ export const clockInSchema = z.object({
 });
 
 const timeEntryUpdateSchema = z.object({
-    breaks: z.array(breakSchema).max(MAX_BREAK_COUNT).default([]),
+    breaks: breaksSchema,
     clockOut: timestampSchema.nullable().default(null),
     outLat: latitudeSchema,
     outLng: longitudeSchema,

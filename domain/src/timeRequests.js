@@ -1,7 +1,7 @@
 import { z } from 'zod';
-import { clipBreaks } from './breaks.js';
+import { clipBreaks, mergeBreaks } from './breaks.js';
 import { MAX_REQUEST_SPAN_MS, MAX_TEXT_LENGTH } from './limits.js';
-import { isInFuture, TIME_ENTRY_DEFAULTS } from './timeEntries.js';
+import { breaksSchema, isInFuture, TIME_ENTRY_DEFAULTS } from './timeEntries.js';
 import { createTextSchema, idSchema, parseInput, timestampSchema } from './validation.js';
 
 const MINUTE_MS = 60_000;
@@ -19,7 +19,7 @@ const commonFields = {
 
 const timeRequestSchema = z.discriminatedUnion('type', [
     z.object({ ...commonFields, type: z.literal('correction'), entryId: idSchema }),
-    z.object({ ...commonFields, type: z.literal('missing'), projectId: idSchema }),
+    z.object({ ...commonFields, type: z.literal('missing'), projectId: idSchema, proposedBreaks: breaksSchema }),
     z.object({
         ...commonFields,
         type: z.literal('absence'),
@@ -35,6 +35,7 @@ export const TIME_REQUEST_DEFAULTS = {
     projectId: null,
     absenceType: null,
     groupId: null,
+    proposedBreaks: [],
     previousStart: null,
     previousEnd: null,
     reviewerId: null,
@@ -52,10 +53,10 @@ export function getPreviousTimes(entry) {
 
 /** Returns the entry that approving `request` results in. `correctedEntry` is null unless it is a correction. */
 export function buildProposedEntry(request, correctedEntry) {
-    const { type, userId, projectId, absenceType, proposedStart, proposedEnd } = request;
+    const { type, userId, projectId, absenceType, proposedStart, proposedEnd, proposedBreaks = [] } = request;
     const kind = type === 'absence' ? 'absence' : 'work';
     const entry = correctedEntry ?? { ...TIME_ENTRY_DEFAULTS, userId, projectId, absenceType, kind };
-    const breaks = clipBreaks(entry.breaks, proposedStart, proposedEnd);
+    const breaks = clipBreaks(mergeBreaks(entry.breaks, proposedBreaks), proposedStart, proposedEnd);
     return { ...entry, clockIn: proposedStart, clockOut: proposedEnd, breaks, source: 'request' };
 }
 

@@ -45,6 +45,7 @@ CREATE TABLE time_requests (
     group_id uuid,
     proposed_start timestamptz NOT NULL,
     proposed_end timestamptz NOT NULL CHECK (proposed_end > proposed_start),
+    proposed_breaks jsonb NOT NULL DEFAULT '[]',
     previous_start timestamptz,
     previous_end timestamptz,
     reason text NOT NULL,

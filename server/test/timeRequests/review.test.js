@@ -264,3 +264,11 @@ test('notifies once for all days of an absence', async () => {
     expect(await listEntries()).toHaveLength(3);
     expect(await worker.listRecords('/notifications')).toHaveLength(1);
 });
+
+test('gives an approved missing entry its proposed break', async () => {
+    const proposedBreaks = [{ startsAt: getTimestamp('12:00'), endsAt: getTimestamp('12:30') }];
+
+    await approveNewRequest({ ...buildMissingPayload(project), proposedBreaks });
+
+    expect(sumEntries(await listEntries()).workMinutes).toBe(8 * 60);
+});

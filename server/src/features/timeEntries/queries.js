@@ -12,7 +12,7 @@ export async function insertTimeEntry(transaction, entry) {
     await transaction.query(
         `INSERT INTO time_entries (org_id, changed_at, id, user_id, project_id, kind, absence_type, source, clock_in,
                                    clock_out, breaks, in_lat, in_lng, in_accuracy_m, in_distance_m, received_at)
-         VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, '[]', $11, $12, $13, $14, $15)`,
+         VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14, $15, $16)`,
         [
             transaction.orgId,
             transaction.changedAt,
@@ -24,6 +24,7 @@ export async function insertTimeEntry(transaction, entry) {
             entry.source,
             entry.clockIn,
             entry.clockOut,
+            JSON.stringify(entry.breaks),
             entry.inLat,
             entry.inLng,
             entry.inAccuracyM,

@@ -1,7 +1,7 @@
 export const VISIBLE_TIME_REQUESTS_SQL = `
     SELECT r.id, r.org_id AS "orgId", r.user_id AS "userId", r.type, r.entry_id AS "entryId",
            r.project_id AS "projectId", r.absence_type AS "absenceType", r.group_id AS "groupId",
-           r.proposed_start AS "proposedStart", r.proposed_end AS "proposedEnd",
+           r.proposed_start AS "proposedStart", r.proposed_end AS "proposedEnd", r.proposed_breaks AS "proposedBreaks",
            r.previous_start AS "previousStart", r.previous_end AS "previousEnd", r.reason, r.status,
            r.reviewer_id AS "reviewerId", r.review_comment AS "reviewComment", r.reviewed_at AS "reviewedAt",
            r.created_at AS "createdAt", r.changed_at AS "updatedAt"
@@ -12,8 +12,9 @@ export const VISIBLE_TIME_REQUESTS_SQL = `
 export async function insertTimeRequest(transaction, request) {
     await transaction.query(
         `INSERT INTO time_requests (org_id, changed_at, id, user_id, type, entry_id, project_id, absence_type, group_id,
-                                    proposed_start, proposed_end, previous_start, previous_end, reason, created_at)
-         VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14, $15)`,
+                                    proposed_start, proposed_end, previous_start, previous_end, reason, created_at,
+                                    proposed_breaks)
+         VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14, $15, $16)`,
         [
             transaction.orgId,
             transaction.changedAt,
@@ -30,6 +31,7 @@ export async function insertTimeRequest(transaction, request) {
             request.previousEnd,
             request.reason,
             request.createdAt,
+            JSON.stringify(request.proposedBreaks),
         ],
     );
 }
