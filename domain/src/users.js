@@ -3,7 +3,7 @@ import { MAX_NAME_LENGTH, MAX_PASSWORD_LENGTH, MIN_PASSWORD_LENGTH } from './lim
 import { createRequiredTextSchema, createTextSchema } from './validation.js';
 
 export const ROLES = ['worker', 'lead', 'admin'];
-export const LOCALES = ['en', 'de'];
+export const LOCALES = ['en', 'de', 'pl', 'es'];
 
 const MAX_IDENTIFIER_LENGTH = 254;
 

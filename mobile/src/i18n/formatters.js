@@ -3,9 +3,11 @@ import { TZDate } from '@date-fns/tz';
 import { format } from 'date-fns/format';
 import { de } from 'date-fns/locale/de';
 import { enGB } from 'date-fns/locale/en-GB';
+import { es } from 'date-fns/locale/es';
+import { pl } from 'date-fns/locale/pl';
 import { parseISO } from 'date-fns/parseISO';
 
-export const DATE_LOCALES = { en: enGB, de };
+export const DATE_LOCALES = { en: enGB, de, pl, es };
 
 /** Formats in the reader's `language` and the organization's `timeZone`. Patterns are under `common.formats`. */
 export function createFormatters({ t, language, timeZone, getNow }) {
