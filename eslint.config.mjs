@@ -23,6 +23,43 @@ const importZones = [
     { target: './server/src/features/*/routes.js', from: './server/src/features/*/queries.js' },
 ];
 
+// Node and Chromium have all of these, so no test would notice that a phone does not.
+const message = "Hermes, the phone's JavaScript engine, may lack this.";
+const restrictMembers = (object, ...properties) => properties.map((property) => ({ object, property, message }));
+const restrictMethods = (...properties) => properties.map((property) => ({ property, allowObjects: ['z'], message }));
+const ITERATOR_CALL =
+    'CallExpression[callee.property.name=/^(keys|values|entries|matchAll)$/][callee.object.name!="Object"]';
+
+const hermesRules = {
+    'no-restricted-globals': [
+        'error',
+        ...['Buffer', 'crypto', 'document', 'FinalizationRegistry', 'Iterator', 'localStorage', 'Temporal'].map(
+            (name) => ({ name, message }),
+        ),
+    ],
+    'no-restricted-properties': [
+        'error',
+        ...restrictMethods('toSorted', 'isWellFormed', 'toWellFormed', 'throwIfAborted'),
+        ...restrictMethods('union', 'intersection', 'difference', 'symmetricDifference'),
+        ...restrictMethods('isSubsetOf', 'isSupersetOf', 'isDisjointFrom'),
+        ...restrictMembers('Array', 'fromAsync'),
+        ...restrictMembers('Intl', 'DisplayNames', 'DurationFormat', 'ListFormat'),
+        ...restrictMembers('Intl', 'RelativeTimeFormat', 'Segmenter', 'supportedValuesOf'),
+        ...restrictMembers('Map', 'groupBy'),
+        ...restrictMembers('Object', 'groupBy'),
+        ...restrictMembers('Promise', 'try', 'withResolvers'),
+        ...restrictMembers('RegExp', 'escape'),
+    ],
+    'no-restricted-syntax': [
+        'error',
+        { selector: 'Literal[regex.flags=/v/]', message },
+        {
+            selector: `MemberExpression[property.name!=/^(next|then)$/] > ${ITERATOR_CALL}.object`,
+            message: `${message} Spread the iterator into an array.`,
+        },
+    ],
+};
+
 export default defineConfig([
     globalIgnores(['.data', '**/.expo', '**/dist', 'mobile/android', 'mobile/ios']),
     expoConfig,
@@ -54,5 +91,6 @@ export default defineConfig([
         files: ['server/**', 'dev/**', 'tests/**', 'benchmarks/**', '.ci/**', '**/test/**', '**/*.config.*'],
         languageOptions: { globals: globals.node },
     },
+    { files: ['domain/src/**', 'mobile/src/**'], rules: hermesRules },
     { files: ['tests/**', '**/test/**'], languageOptions: { globals: globals.jest } },
 ]);

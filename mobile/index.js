@@ -1,3 +1,4 @@
+import './src/services/intlPolyfills';
 import { registerRootComponent } from 'expo';
 import { App } from './src/App';
 import { createRuntime } from './src/runtime/createRuntime';

@@ -1,3 +1,4 @@
+import '@chalkline/mobile/src/services/intlPolyfills';
 import { App } from '@chalkline/mobile/src/App';
 import { createRuntime } from '@chalkline/mobile/src/runtime/createRuntime';
 import { createDeviceServices } from '@chalkline/mobile/src/services';

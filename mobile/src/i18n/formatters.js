@@ -1,5 +1,4 @@
-import { countDaysBetween, getLocalDate } from '@chalkline/domain/dates';
-import { TZDate } from '@date-fns/tz';
+import { countDaysBetween, getLocalDate, getLocalTime } from '@chalkline/domain/dates';
 import { format } from 'date-fns/format';
 import { de } from 'date-fns/locale/de';
 import { enGB } from 'date-fns/locale/en-GB';
@@ -23,8 +22,9 @@ export function createFormatters({ t, language, timeZone, getNow }) {
         return applyPattern(parseISO(isoDate), isThisYear ? patternName : 'dayMonthYear');
     }
 
+    /** "07:05" in every language. */
     function formatTime(instant) {
-        return applyPattern(new TZDate(new Date(instant), timeZone), 'time');
+        return getLocalTime(instant, timeZone);
     }
 
     /** "Today", "Yesterday", "Tomorrow" or "Tue 5 Jan". */

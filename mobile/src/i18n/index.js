@@ -1,5 +1,3 @@
-// Hermes has no Intl.PluralRules, which i18next needs.
-import 'intl-pluralrules';
 import { LOCALES } from '@chalkline/domain/users';
 import { createInstance } from 'i18next';
 import { de } from './locales/de';

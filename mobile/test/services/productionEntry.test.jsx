@@ -16,6 +16,8 @@ jest.mock('expo-intent-launcher', () => ({}));
 jest.mock('expo-notifications', () => ({ setNotificationHandler: jest.fn() }));
 jest.mock('react-native-maps', () => ({}));
 jest.mock('react-native-webview', () => ({}));
+// Node has Intl. The release tests run the polyfills, which take long to compile.
+jest.mock('../../src/services/intlPolyfills', () => ({}));
 
 let registerComponent;
 
