@@ -1,5 +1,5 @@
 import { BottomSheetBackdrop, BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { createContext, useContext, useEffect, useRef } from 'react';
+import { createContext, useContext, useEffect, useEffectEvent, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -29,13 +29,15 @@ export function Sheet({ title, closeLabel, onClose, footer, children }) {
         modalRef.current.present();
     }, []);
 
+    // Android calls the newest listener first. Subscribing once keeps that the listener of the top sheet.
+    const handleBackPress = useEffectEvent(() => onClose());
     useEffect(() => {
         const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-            onClose();
+            handleBackPress();
             return true;
         });
         return () => subscription.remove();
-    }, [onClose]);
+    }, []);
 
     return (
         <BottomSheetModal

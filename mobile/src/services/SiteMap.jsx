@@ -25,7 +25,12 @@ function getRegion(site, position) {
 export function SiteMap({ site, position, isOutside }) {
     return (
         <View style={[StyleSheet.absoluteFill, styles.passive]}>
-            <MapView region={getRegion(site, position ?? site)} toolbarEnabled={false} style={StyleSheet.absoluteFill}>
+            <MapView
+                region={getRegion(site, position ?? site)}
+                toolbarEnabled={false}
+                userInterfaceStyle="light"
+                style={StyleSheet.absoluteFill}
+            >
                 <Circle
                     center={toCoordinate(site)}
                     radius={site.geofenceRadiusM}

@@ -1,6 +1,8 @@
 import * as Location from 'expo-location';
 
 const RECENT_POSITION_AGE_MS = 120_000;
+// Android's dialog asks for Google's network location, and declining it fails a request that GPS could answer.
+const MEASUREMENT_OPTIONS = { accuracy: Location.Accuracy.High, mayShowUserSettingsDialog: false };
 
 function toAccess({ granted, ios, android }) {
     if (!granted) {
@@ -17,11 +19,16 @@ function toPosition({ coords }) {
 export const location = {
     isEnabled: () => Location.hasServicesEnabledAsync(),
     getAccess: async () => toAccess(await Location.getForegroundPermissionsAsync()),
-    requestAccess: async () => toAccess(await Location.requestForegroundPermissionsAsync()),
+
+    // On Android even a needless request pauses the activity, which the app takes for a move to the background.
+    async requestAccess() {
+        const access = await location.getAccess();
+        return access === 'precise' ? access : toAccess(await Location.requestForegroundPermissionsAsync());
+    },
 
     /** Has no timeout, and may never settle. */
     async measurePosition() {
-        return toPosition(await Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.High }));
+        return toPosition(await Location.getCurrentPositionAsync(MEASUREMENT_OPTIONS));
     },
 
     async findRecentPosition() {

@@ -27,6 +27,22 @@ test.each([
     expect(await location.requestAccess()).toBe(expectedAccess);
 });
 
+test('does not request access that is already precise', async () => {
+    Location.getForegroundPermissionsAsync.mockResolvedValue({ granted: true, android: { accuracy: 'fine' } });
+    Location.requestForegroundPermissionsAsync.mockClear();
+
+    await location.requestAccess();
+
+    expect(Location.requestForegroundPermissionsAsync).not.toHaveBeenCalled();
+});
+
+test('requests an upgrade of approximate access', async () => {
+    Location.getForegroundPermissionsAsync.mockResolvedValue({ granted: true, android: { accuracy: 'coarse' } });
+    Location.requestForegroundPermissionsAsync.mockResolvedValue({ granted: true, android: { accuracy: 'fine' } });
+
+    expect(await location.requestAccess()).toBe('precise');
+});
+
 test('reports that location services are off', async () => {
     Location.hasServicesEnabledAsync.mockResolvedValue(false);
 
@@ -37,7 +53,17 @@ test('measures the position with high accuracy', async () => {
     Location.getCurrentPositionAsync.mockResolvedValue(FIX);
 
     expect(await location.measurePosition()).toEqual(POSITION);
-    expect(Location.getCurrentPositionAsync).toHaveBeenCalledWith({ accuracy: Location.Accuracy.High });
+    expect(Location.getCurrentPositionAsync).toHaveBeenCalledWith(
+        expect.objectContaining({ accuracy: Location.Accuracy.High }),
+    );
+});
+
+test('measures the position without asking for network location', async () => {
+    Location.getCurrentPositionAsync.mockResolvedValue(FIX);
+
+    await location.measurePosition();
+
+    expect(Location.getCurrentPositionAsync.mock.lastCall).toMatchObject([{ mayShowUserSettingsDialog: false }]);
 });
 
 test('finds a position of the last 2 minutes', async () => {
