@@ -1,3 +1,3 @@
-const { name, slug, scheme, platforms } = require('@chalkline/mobile/app.config');
+const { name, slug, scheme, platforms, extra } = require('@chalkline/mobile/app.config');
 
-module.exports = { name, slug, scheme, platforms, extra: {} };
+module.exports = { name, slug, scheme, platforms, extra: { hasAndroidMapKey: extra.hasAndroidMapKey } };
