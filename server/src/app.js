@@ -32,7 +32,7 @@ export function createApp(context, transport) {
     app.set('trust proxy', transport.isTrustedProxy);
     app.set('etag', false);
     app.use(logRequests(context.logger), helmet(), forbidCaching, requireSecureTransport(transport));
-    app.use(compression(), express.json({ limit: MAX_JSON_BYTES }));
+    app.use(compression({ threshold: '4kb' }), express.json({ limit: MAX_JSON_BYTES }));
 
     app.get('/health', async (request, response) => {
         await context.pool.query('SELECT 1');

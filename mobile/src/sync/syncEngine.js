@@ -27,7 +27,7 @@ export function createSyncEngine(services, context) {
     // Other users' records always arrive through a pull that the socket triggers, so a gap in it loses nothing.
     const socket = createSocket(services, client, {
         onOpen: runAllLoops,
-        onFrame: (frame) => frame.type === 'sync:changed' && recordLoop.run(),
+        onFrame: (frame) => announcesChange(frame) && recordLoop.run(),
         onClose: (code) => code === SESSION_ENDED_CLOSE_CODE && recordLoop.run(),
     });
     const refusedStorageKeys = new Set();
@@ -37,6 +37,13 @@ export function createSyncEngine(services, context) {
         outbox.subscribe(publishUnsentChanges),
         records.subscribe((changed) => touchesCollections(changed, MEDIA_COLLECTIONS) && downloadLoop.run()),
     ];
+
+    // A busy server delays its hints, which the chat on screen must not wait for.
+    function announcesChange({ type, data }) {
+        return (
+            type === 'sync:changed' || (type === 'message:new' && data.channelId === syncStore.getState().openChannelId)
+        );
+    }
 
     function reportUnexpectedError(error) {
         if (!isRequestError(error)) {

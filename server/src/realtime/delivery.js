@@ -67,13 +67,11 @@ async function deliverEvent(transaction, connections, event) {
     return [];
 }
 
-/** Sends `events` to those of one organization's `connections` that may receive them now, with one hint each. */
+/** Sends `events` to those of one organization's `connections` that may receive them now. Returns those to hint. */
 export async function deliverEvents(transaction, connections, events) {
-    const hintedConnections = new Set();
+    const hintedConnections = [];
     for (const event of events) {
-        for (const connection of await deliverEvent(transaction, connections, event)) {
-            hintedConnections.add(connection);
-        }
+        hintedConnections.push(await deliverEvent(transaction, connections, event));
     }
-    sendFrame(hintedConnections, SYNC_HINT, {});
+    return hintedConnections.flat();
 }

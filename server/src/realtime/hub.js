@@ -1,18 +1,20 @@
 import { runReadTransaction } from '../db/transactions.js';
 import { deliverEvents } from './delivery.js';
 import { SESSION_CHECK, SYNC_HINT } from './events.js';
+import { createHintQueue } from './hintQueue.js';
 
 /** Delivers events to this process's sockets, in commit order within each organization. */
 export function createHub(context) {
     const organizations = new Map();
+    const hintQueue = createHintQueue(context.pool);
 
     async function drainEvents(orgId, organization) {
         while (organization.events.length > 0) {
             const events = organization.events.splice(0);
             // Copied before the snapshot, which would not hold the session of a socket that opens later.
             const connections = [...organization.connections];
-            await runReadTransaction(context, orgId, (transaction) =>
-                deliverEvents(transaction, connections, events),
+            await runReadTransaction(context, orgId, async (transaction) =>
+                hintQueue.queueHints(await deliverEvents(transaction, connections, events)),
             ).catch((error) => context.logger.warn({ error }, 'Event delivery failed'));
         }
         organization.delivery = null;
