@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { useClearOpenFormOnLeave } from '../hooks/useDraftForm';
 import { useSyncOnce } from '../hooks/useSyncOnce';
 import { EmptyState } from './EmptyState';
 import { Header } from './Header';
@@ -13,6 +14,8 @@ function MissingRecord({ query }) {
     const { t } = useTranslation();
     const navigation = useNavigation();
     const isSyncing = useSyncOnce();
+    // A form whose record is gone must not reopen at every launch.
+    useClearOpenFormOnLeave();
     if (isSyncing || query.isFetching) {
         return <DetailSkeleton />;
     }

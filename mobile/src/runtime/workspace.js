@@ -12,6 +12,7 @@ import { openServerClock } from '../sync/serverClock';
 import { createSyncEngine } from '../sync/syncEngine';
 import { createEmitter } from '../utils/emitter';
 import { presentNewAlerts } from './alerts';
+import { sendUnsentLocale } from './unsentLocale';
 
 function getDatabaseName(userId) {
     return `records-${userId}.db`;
@@ -66,6 +67,7 @@ export async function openWorkspace(services, { client, profile, t }) {
             await patchProfile(client, { pushToken: await services.push.register() });
             isPushRegistered = true;
         }
+        await sendUnsentLocale({ client, records });
     }
 
     const sync = createSyncEngine(services, {
