@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
-import { shadows, spacing } from '../constants/theme';
+import { colors, shadows, spacing } from '../constants/theme';
 import { AppText } from './AppText';
 import { Card } from './Card';
 import { IconTile } from './IconTile';
@@ -11,7 +11,7 @@ function ToastCard({ icon, tone, text1, isVisible, onPress }) {
         isVisible && (
             <Card role="alert" onPress={onPress} style={styles.card}>
                 <IconTile icon={icon} tone={tone} size={36} round />
-                <AppText variant="control" style={styles.message}>
+                <AppText variant="control" color={colors.onDark} style={styles.message}>
                     {text1}
                 </AppText>
             </Card>
@@ -36,6 +36,7 @@ const styles = StyleSheet.create({
         alignItems: 'center',
         padding: 10,
         paddingRight: spacing.lg,
+        backgroundColor: colors.darkCard,
         boxShadow: shadows.floating,
     },
     message: { flexShrink: 1 },
