@@ -1,3 +1,4 @@
+import { addDaysToDate } from '@chalkline/domain/dates';
 import { parse } from 'csv-parse/sync';
 import { createSite } from '../support/fixtures.js';
 import { setUpTestServer } from '../support/testServer.js';
@@ -96,14 +97,30 @@ test('totals absence apart from work', async () => {
     expect(page).toContain('Hours worked 8.25 Hours absent 8.00');
 });
 
-test('gives each person a page of their own', async () => {
+test('gives each person a page of their own after the overview', async () => {
     const { admin, lead, worker, project } = await createSite(server);
     await recordEntry(worker, project, WORKDAY);
     await recordEntry(lead, project, WORKDAY);
 
     const pages = await readPages(admin);
 
-    expect(pages.map((page) => page.match(/Lena Lead|Willi Worker/g))).toEqual([['Lena Lead'], ['Willi Worker']]);
+    expect(pages.map((page) => page.match(/Lena Lead|Willi Worker/g))).toEqual([
+        ['Lena Lead', 'Willi Worker'],
+        ['Lena Lead'],
+        ['Willi Worker'],
+    ]);
+});
+
+test("fits every day of a month on a person's page", async () => {
+    const { admin, worker, project } = await createSite(server);
+    for (let dayIndex = 0; dayIndex < 31; dayIndex++) {
+        const date = addDaysToDate(OCTOBER.from, dayIndex);
+        await recordEntry(worker, project, { clockIn: `${date}T06:00:00Z`, clockOut: `${date}T14:00:00Z` });
+    }
+
+    const pages = await readPages(admin);
+
+    expect(pages.at(-1).match(/Hall 3/g)).toHaveLength(31);
 });
 
 test('keeps the hours of a project that the worker has left, without its name', async () => {
