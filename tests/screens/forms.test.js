@@ -136,6 +136,19 @@ describe('filling', () => {
         await expectText('The box is still empty. Sign first.');
     });
 
+    test('closing the pad asks first, and Cancel keeps the strokes', async () => {
+        await openNewForm([SIGNATURE]);
+        await pressControl('Signature *: Tap to sign');
+        await pressControl('Draw a stroke');
+
+        await pressControl('Close');
+        await expectText('Discard this signature?');
+        await pressControl('Cancel');
+        await pressControl('Done');
+
+        expect(await screen.findByRole('button', { name: 'Signature *: Signed' })).toBeOnTheScreen();
+    });
+
     test('a submit that cannot be stored says so and keeps the answers', async () => {
         const { phone } = await openNewForm([NOTES]);
         await fillField('Notes', 'Slab poured');

@@ -1,10 +1,13 @@
+import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
 import { BottomBar } from '../../components/BottomBar';
 import { Button } from '../../components/Button';
+import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { Header } from '../../components/Header';
 import { Icon } from '../../components/Icon';
 import { Screen } from '../../components/Screen';
@@ -13,6 +16,19 @@ import { useAction } from '../../hooks/useAction';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useServices } from '../../hooks/useRuntime';
 import { useWorkspace } from '../../hooks/useWorkspace';
+
+// A Modal is its own native window, so it hosts its own gestures and sheets.
+function ModalScreen({ onRequestClose, children }) {
+    return (
+        <Modal statusBarTranslucent navigationBarTranslucent onRequestClose={onRequestClose}>
+            <GestureHandlerRootView>
+                <BottomSheetModalProvider>
+                    <Screen>{children}</Screen>
+                </BottomSheetModalProvider>
+            </GestureHandlerRootView>
+        </Modal>
+    );
+}
 
 function SignatureLine() {
     const { formatDate, getToday } = useFormatters();
@@ -36,6 +52,21 @@ export function SignatureModal({ title, subtitle, onSave, onClose }) {
     const { unsentMedia } = useWorkspace();
     const padRef = useRef(null);
     const [errorText, setErrorText] = useState(null);
+    const [hasStrokes, setHasStrokes] = useState(false);
+    const [isConfirming, setIsConfirming] = useState(false);
+
+    const closeSheet = () => setIsConfirming(false);
+    const requestClose = () => (hasStrokes ? setIsConfirming(true) : onClose());
+
+    function handleStrokeStart() {
+        setErrorText(null);
+        setHasStrokes(true);
+    }
+
+    function clearPad() {
+        padRef.current.clear();
+        setHasStrokes(false);
+    }
 
     const save = useAction(
         async (pngBase64) => {
@@ -50,45 +81,48 @@ export function SignatureModal({ title, subtitle, onSave, onClose }) {
     );
 
     return (
-        <Modal statusBarTranslucent navigationBarTranslucent onRequestClose={onClose}>
-            <Screen>
-                <Header leading="close" onLeadingPress={onClose} title={title} subtitle={subtitle} />
-                <View style={styles.content}>
-                    <View style={styles.pad}>
-                        <SignaturePad
-                            ref={padRef}
-                            onStrokeStart={() => setErrorText(null)}
-                            onRead={save.run}
-                            onError={() => setErrorText(t('forms.signature.unavailable'))}
-                        />
-                        <SignatureLine />
-                    </View>
-                    <View style={styles.notice}>
-                        {errorText ? (
-                            <Banner message={errorText} />
-                        ) : (
-                            <AppText secondary centered>
-                                {t('forms.signature.hint')}
-                            </AppText>
-                        )}
-                    </View>
+        <ModalScreen onRequestClose={isConfirming ? closeSheet : requestClose}>
+            <Header leading="close" onLeadingPress={requestClose} title={title} subtitle={subtitle} />
+            <View style={styles.content}>
+                <View style={styles.pad}>
+                    <SignaturePad
+                        ref={padRef}
+                        onStrokeStart={handleStrokeStart}
+                        onRead={save.run}
+                        onError={() => setErrorText(t('forms.signature.unavailable'))}
+                    />
+                    <SignatureLine />
                 </View>
-                <BottomBar>
-                    <Button
-                        variant="secondary"
-                        icon="rotate-ccw"
-                        label={t('forms.signature.clear')}
-                        onPress={() => padRef.current.clear()}
-                    />
-                    <Button
-                        icon="check"
-                        label={t('common.done')}
-                        isBusy={save.isPending}
-                        onPress={() => padRef.current.read()}
-                    />
-                </BottomBar>
-            </Screen>
-        </Modal>
+                <View style={styles.notice}>
+                    {errorText ? (
+                        <Banner message={errorText} />
+                    ) : (
+                        <AppText secondary centered>
+                            {t('forms.signature.hint')}
+                        </AppText>
+                    )}
+                </View>
+            </View>
+            <BottomBar>
+                <Button variant="secondary" icon="rotate-ccw" label={t('forms.signature.clear')} onPress={clearPad} />
+                <Button
+                    icon="check"
+                    label={t('common.done')}
+                    isBusy={save.isPending}
+                    onPress={() => padRef.current.read()}
+                />
+            </BottomBar>
+            {isConfirming && (
+                <ConfirmSheet
+                    destructive
+                    title={t('forms.signature.discardTitle')}
+                    message={t('forms.signature.discardMessage')}
+                    confirmLabel={t('common.discard')}
+                    onConfirm={onClose}
+                    onClose={closeSheet}
+                />
+            )}
+        </ModalScreen>
     );
 }
 

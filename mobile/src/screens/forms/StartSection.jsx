@@ -13,6 +13,7 @@ import { SearchField } from '../../components/SearchField';
 import { SectionHeader } from '../../components/SectionHeader';
 import { useProjects } from '../../hooks/useProjects';
 import { useCurrentUser } from '../../hooks/useWorkspace';
+import { NoProjectState } from '../projects/NoProjectState';
 import { DraftCards } from './DraftCards';
 import { useTemplateRows } from './useTemplateRows';
 
@@ -41,7 +42,7 @@ function TemplateRows({ rows }) {
     const { t } = useTranslation();
     const { data: projects } = useProjects();
     if (projects?.every(({ status }) => status === 'completed')) {
-        return <EmptyState title={t('forms.start.noProject.title')} message={t('forms.start.noProject.message')} />;
+        return <NoProjectState title={t('forms.start.noProject.title')} message={t('forms.start.noProject.message')} />;
     }
     return (
         <>

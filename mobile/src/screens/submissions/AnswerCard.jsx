@@ -72,6 +72,18 @@ function AnswerValue({ answer }) {
     );
 }
 
+function AnswerRow({ answer }) {
+    const isInline = INLINE_TYPES.includes(answer.type);
+    return (
+        <View style={[styles.answer, isInline && styles.inline]}>
+            <AppText variant="control" secondary style={isInline && styles.inlineLabel}>
+                {answer.label}
+            </AppText>
+            <AnswerValue answer={answer} />
+        </View>
+    );
+}
+
 /** Each of `answers` is a field with its `value`. */
 export function AnswerCard({ title, answers }) {
     return (
@@ -80,12 +92,7 @@ export function AnswerCard({ title, answers }) {
             {answers.map((answer, index) => (
                 <Fragment key={answer.key}>
                     {index > 0 && <Divider />}
-                    <View style={[styles.answer, INLINE_TYPES.includes(answer.type) && styles.inline]}>
-                        <AppText variant="control" secondary>
-                            {answer.label}
-                        </AppText>
-                        <AnswerValue answer={answer} />
-                    </View>
+                    <AnswerRow answer={answer} />
                 </Fragment>
             ))}
         </Card>
@@ -94,8 +101,9 @@ export function AnswerCard({ title, answers }) {
 
 const styles = StyleSheet.create({
     answer: { rowGap: spacing.xs, columnGap: spacing.md },
-    // A value that does not fit beside its label wraps below it.
     inline: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
+    // A value that needs more than half of the row wraps below its label.
+    inlineLabel: { flexGrow: 1, flexBasis: '50%' },
     signatureBox: {
         alignItems: 'center',
         padding: spacing.sm,

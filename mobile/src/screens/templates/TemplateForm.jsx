@@ -31,8 +31,11 @@ export function TemplateForm({ title, template, draft, initialValues, onSave }) 
         form.handleSubmit(async (values) => {
             await onSave(values, form.baseValues);
             await form.removeDraft();
-            showSuccess(t('templates.saved'));
-            navigation.goBack();
+            // A second tap can land during the closing transition.
+            if (navigation.isFocused()) {
+                showSuccess(t('templates.saved'));
+                navigation.goBack();
+            }
         }),
     );
 
