@@ -3,9 +3,9 @@ import { waitFor } from '@testing-library/react-native';
 import { expectText, launchApp, pressControl } from '../support/app';
 import { server } from '../support/server';
 
-async function openTeamWithClockedInWorker() {
+async function openTeamWithClockedInWorker(clockIn = new Date().toISOString()) {
     const { lead, worker, project } = await createSite(server);
-    await worker.createRecord('timeEntries', { projectId: project.id, clockIn: new Date().toISOString() });
+    await worker.createRecord('timeEntries', { projectId: project.id, clockIn });
     const phone = await launchApp(lead);
     await pressControl('Time', 'tab');
     await pressControl('Team', 'tab');
@@ -17,6 +17,12 @@ test('shows a lead who is clocked in where', async () => {
 
     await expectText('Willi Worker');
     await expectText(/^Hall 3 · /);
+});
+
+test('marks an entry that has been open for over 16 h', async () => {
+    await openTeamWithClockedInWorker('2025-10-06T05:00:00.000Z');
+
+    await expectText('Open for over 16 h');
 });
 
 test("shares the week's timesheet as CSV", async () => {

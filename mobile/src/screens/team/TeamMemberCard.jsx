@@ -9,7 +9,10 @@ import { IconText } from '../../components/IconText';
 import { spacing, tones } from '../../constants/theme';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useProject } from '../../hooks/useProjects';
+import { localizeUser } from '../../i18n/userName';
 import { joinDetails } from '../../utils/text';
+import { EntryStatusChip } from '../time/EntryStatusChip';
+import { useEntryStatus } from '../time/useEntryStatus';
 
 const FLAG_STYLES = {
     open: { icon: 'play', tone: 'green' },
@@ -29,10 +32,14 @@ function OpenEntryLine({ entry }) {
 }
 
 /** Opens the person's week that holds `date`. */
-export function TeamMemberCard({ member: { user, openEntry, totals, flags }, date }) {
+export function TeamMemberCard({ member, date }) {
     const { t } = useTranslation();
     const navigation = useNavigation();
     const { formatDuration, formatHoursMinutes } = useFormatters();
+    const { openEntry, totals } = member;
+    const user = localizeUser(t, member.user);
+    const isOverdue = useEntryStatus(openEntry) === 'overdue';
+    const flags = isOverdue ? member.flags.filter((flag) => flag !== 'open') : member.flags;
     return (
         <Card onPress={() => navigation.navigate('UserWeek', { userId: user.id, date })} style={styles.card}>
             <View style={styles.row}>
@@ -50,8 +57,9 @@ export function TeamMemberCard({ member: { user, openEntry, totals, flags }, dat
                 </View>
                 <AppText variant="heading">{formatHoursMinutes(totals.workMinutes)}</AppText>
             </View>
-            {flags.length > 0 && (
+            {(isOverdue || flags.length > 0) && (
                 <View style={styles.flags}>
+                    {isOverdue && <EntryStatusChip status="overdue" />}
                     {flags.map((flag) => (
                         <Chip key={flag} label={t(`team.flags.${flag}`)} {...FLAG_STYLES[flag]} />
                     ))}

@@ -5,39 +5,49 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
-import { EmptyState } from '../../components/EmptyState';
 import { LEAD_CARD_OVERLAP } from '../../components/Header';
 import { Pill } from '../../components/Pill';
 import { PillRow } from '../../components/PillRow';
 import { RecordList } from '../../components/RecordList';
 import { Screen } from '../../components/Screen';
+import { SummaryCard } from '../../components/SummaryCard';
 import { spacing } from '../../constants/theme';
-import { useFormatters } from '../../hooks/useFormatters';
 import { useTeamHours } from '../../hooks/useTeamHours';
+import { useSyncState } from '../../hooks/useWorkspace';
 import { PeriodStepper } from '../time/PeriodStepper';
+import { usePeriod } from '../time/usePeriod';
 import { TeamMemberCard } from './TeamMemberCard';
 
 const PERIOD_GETTERS = { week: getWeek, month: getMonth };
 
-export function TeamSection({ renderHeader }) {
+/** `members` is undefined while they load. */
+function TeamSummary({ period, members, isCurrent, onChange }) {
     const { t } = useTranslation();
-    const navigation = useNavigation();
-    const { getToday } = useFormatters();
-    const [unit, setUnit] = useState('week');
-    const [date, setDate] = useState(getToday);
-    const period = PERIOD_GETTERS[unit](date);
-    const query = useTeamHours(period);
-    const members = query.data ?? [];
-    const totalMinutes = members.reduce((sum, { totals }) => sum + totals.workMinutes, 0);
-
-    const header = (
-        <>
-            <Card lead style={styles.card}>
-                <PeriodStepper period={period} totalMinutes={totalMinutes} onChange={setDate} />
+    const hasSynced = useSyncState((state) => state.lastSyncAt !== null);
+    const isLoaded = hasSynced && Boolean(members);
+    const totalMinutes = isLoaded ? members.reduce((sum, { totals }) => sum + totals.workMinutes, 0) : null;
+    return (
+        <Card lead style={styles.card}>
+            <PeriodStepper period={period} totalMinutes={totalMinutes} onChange={onChange} />
+            {isLoaded && isCurrent && (
                 <AppText variant="caption" secondary centered>
                     {t('team.clockedIn', { count: members.filter(({ openEntry }) => openEntry).length })}
                 </AppText>
-            </Card>
+            )}
+        </Card>
+    );
+}
+
+export function TeamSection({ renderHeader }) {
+    const { t } = useTranslation();
+    const navigation = useNavigation();
+    const [unit, setUnit] = useState('week');
+    const { period, date, isCurrent, selectDate } = usePeriod(PERIOD_GETTERS[unit]);
+    const query = useTeamHours(period);
+
+    const header = (
+        <>
+            <TeamSummary period={period} members={query.data} isCurrent={isCurrent} onChange={selectDate} />
             <View style={styles.toolbar}>
                 <PillRow wrap>
                     {Object.keys(PERIOD_GETTERS).map((name) => (
@@ -66,7 +76,9 @@ export function TeamSection({ renderHeader }) {
                 query={query}
                 header={header}
                 renderItem={(member) => <TeamMemberCard member={member} date={date} />}
-                emptyState={<EmptyState icon="users" title={t('team.empty.title')} message={t('team.empty.message')} />}
+                emptyState={
+                    <SummaryCard icon="users" title={t('team.empty.title')} message={t('team.empty.message')} />
+                }
             />
         </Screen>
     );

@@ -1,17 +1,15 @@
 import { getWeek } from '@chalkline/domain/periods';
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/EmptyState';
 import { LEAD_CARD_OVERLAP } from '../../components/Header';
 import { RecordList } from '../../components/RecordList';
 import { Screen } from '../../components/Screen';
-import { useFormatters } from '../../hooks/useFormatters';
-import { useNowSelector } from '../../hooks/useNowSelector';
 import { useUserEntries } from '../../hooks/useTimeEntries';
 import { useEntryRequests } from '../../hooks/useTimeRequests';
 import { useCurrentUser } from '../../hooks/useWorkspace';
 import { EntryCard } from './EntryCard';
+import { usePeriod } from './usePeriod';
 import { WeekSummary } from './WeekSummary';
 
 function EmptyWeek({ isOwn, isCurrent, onShowCurrent }) {
@@ -30,17 +28,13 @@ function EmptyWeek({ isOwn, isCurrent, onShowCurrent }) {
 }
 
 /** One user's entries by week. It calls `renderHeader(headerProps, week)`. */
-export function WeekSection({ userId, initialDate = null, renderHeader }) {
-    const today = useNowSelector(useFormatters().getToday);
+export function WeekSection({ userId, initialDate, renderHeader }) {
     const isOwn = useCurrentUser().id === userId;
-    // Null follows today, also when the tab stays mounted over a weekend.
-    const [date, setDate] = useState(initialDate);
-    const week = getWeek(date ?? today);
+    const { period: week, isCurrent, selectDate, selectToday } = usePeriod(getWeek, initialDate);
     const query = useUserEntries(userId, week);
     const entries = query.data ?? [];
     const { data: requests = [] } = useEntryRequests(entries.map(({ id }) => id));
 
-    const isInCurrentWeek = (isoDate) => getWeek(isoDate).from === getWeek(today).from;
     const hasPendingRequest = ({ id }) =>
         requests.some(({ entryId, status }) => entryId === id && status === 'pending');
 
@@ -50,21 +44,9 @@ export function WeekSection({ userId, initialDate = null, renderHeader }) {
             <RecordList
                 overlapsHeader
                 query={query}
-                header={
-                    <WeekSummary
-                        week={week}
-                        entries={query.data}
-                        onChange={(newDate) => setDate(isInCurrentWeek(newDate) ? null : newDate)}
-                    />
-                }
+                header={<WeekSummary week={week} entries={query.data} onChange={selectDate} />}
                 renderItem={(entry) => <EntryCard entry={entry} hasPendingRequest={hasPendingRequest(entry)} />}
-                emptyState={
-                    <EmptyWeek
-                        isOwn={isOwn}
-                        isCurrent={isInCurrentWeek(week.from)}
-                        onShowCurrent={() => setDate(null)}
-                    />
-                }
+                emptyState={<EmptyWeek isOwn={isOwn} isCurrent={isCurrent} onShowCurrent={selectToday} />}
             />
         </Screen>
     );
