@@ -40,6 +40,15 @@ async function freezeOfflinePhone(phone, initialTime) {
     return setTime;
 }
 
+async function takeBreak(setTime, startTime, endTime) {
+    setTime(startTime);
+    await pressControl('Break');
+    await expectText('You are on a break');
+    setTime(endTime);
+    await pressControl('Resume');
+    await expectText('You are clocked in');
+}
+
 describe('clocking in', () => {
     test('takes two taps from Home, on the project last worked on', async () => {
         const { admin, worker } = await createSite(server);
@@ -51,6 +60,17 @@ describe('clocking in', () => {
 
         await expectText('Clocked in · Yard');
         expect(await waitForServerEntry(worker, ({ clockOut }) => !clockOut)).toMatchObject({ projectId: yard.id });
+    });
+
+    test('for the first time asks for the project, and needs no further tap', async () => {
+        const { admin, worker } = await createSite(server);
+        await admin.createRecord('projects', { name: 'Yard', memberIds: [worker.id] });
+        await launchApp(worker);
+
+        await clockInFromHome();
+        await pressControl('Yard');
+
+        await expectText('Clocked in · Yard');
     });
 
     test.each([
@@ -121,12 +141,7 @@ test('the summary before a clock-out subtracts the break', async () => {
     const setTime = await freezeOfflinePhone(await launchApp(worker), '05:00');
     await clockInFromHome();
     await expectText('You are clocked in');
-    setTime('10:00');
-    await pressControl('Break');
-    await expectText('You are on a break');
-    setTime('10:30');
-    await pressControl('Resume');
-    await expectText('You are clocked in');
+    await takeBreak(setTime, '10:00', '10:30');
 
     setTime('13:45');
     await pressControl('Clock out');
@@ -200,6 +215,7 @@ describe('a clocked day that the server refuses', () => {
         await createClosedEntry(worker, project, { clockIn: getTimestamp('05:00'), clockOut: getTimestamp('06:00') });
         await clockInFromHome();
         await expectText('You are clocked in');
+        await takeBreak(setTime, '10:00', '10:30');
         setTime('13:35');
         await pressControl('Clock out');
         await pressControl('Clock out now');
@@ -219,6 +235,30 @@ describe('a clocked day that the server refuses', () => {
 
         await screen.findByRole('button', { name: /: 07:10$/ });
         await screen.findByRole('button', { name: /: 15:35$/ });
+    });
+
+    async function requestHours(phone) {
+        await pressControl('Resolve');
+        await pressControl('Request hours');
+        await pressControl('Send request');
+        await expectText('Waiting for a decision');
+        await phone.syncNow();
+    }
+
+    test('passes its breaks to the request', async () => {
+        await requestHours(await clockRefusedDay());
+
+        await pressControl(/Missing entry/);
+
+        await expectText('30 min break · 12:00 – 12:30');
+    });
+
+    test('is no longer unsent once its hours are requested', async () => {
+        const phone = await clockRefusedDay();
+
+        await requestHours(phone);
+
+        expect(phone.listUnsentChanges()).toEqual([]);
     });
 
     test('is listed in its week, but not counted', async () => {

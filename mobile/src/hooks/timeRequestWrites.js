@@ -1,8 +1,12 @@
 import { getPreviousTimes } from '@chalkline/domain/timeRequests';
 import { previewRequests } from '../storage/queries/timeRequests';
+import { discardRefusedEntry } from './clockWrites';
 
-/** Queues one request for each of `payloads`. `id` is the id of the first, and the `groupId` if there are several. */
-export async function saveTimeRequests(workspace, { id, payloads, createId }) {
+/**
+ * Queues one request for each of `payloads`. `id` is the id of the first, and the `groupId` if there are several.
+ * The refused clock-in `refusedEntryId`, if given, is discarded once they are on disk.
+ */
+export async function saveTimeRequests(workspace, { id, payloads, createId, refusedEntryId }) {
     const { userId, records, serverClock } = workspace;
     // A second tap can land during the form's closing transition.
     if (await records.findRecord('timeRequests', id)) {
@@ -21,6 +25,9 @@ export async function saveTimeRequests(workspace, { id, payloads, createId }) {
             localFields: { ...request, ...entryFields, groupId, createdAt },
         })),
     );
+    if (refusedEntryId) {
+        await discardRefusedEntry(workspace, refusedEntryId);
+    }
 }
 
 /** A delete would wait forever behind a refused create, so such a create is discarded instead. */

@@ -56,6 +56,62 @@ test('a night shift ends on the next day once that is chosen', async () => {
     expect([getDayOfMonth(proposedEnd), getLocalTime(proposedEnd, TIME_ZONE)]).toEqual([16, '06:00']);
 });
 
+describe('the break of a missing entry', () => {
+    async function openPastMissingEntry() {
+        const { worker } = await createSite(server);
+        await launchApp(worker);
+        await openRequestForm('Missing entry');
+        await pickValue('Day', 'Previous month', '15');
+        return worker;
+    }
+
+    test('lies on the next day when it follows the midnight of a night shift', async () => {
+        const worker = await openPastMissingEntry();
+        await pickValue('Start', '22');
+        await pickValue('End', '06');
+        await pressControl('Night shift: ends the next day', 'checkbox');
+
+        await pressControl('Add a break');
+        await pressControl('Send request');
+
+        const [{ proposedBreaks }] = await waitForRequests(worker, 'pending', 1);
+        const [{ startsAt }] = proposedBreaks;
+        expect([getDayOfMonth(startsAt), getLocalTime(startsAt, TIME_ZONE)]).toEqual([16, '02:00']);
+    });
+
+    test('must lie within the working time', async () => {
+        await openPastMissingEntry();
+        await pressControl('Add a break');
+
+        await pickValue('Until', '16');
+        await pressControl('Send request');
+
+        await expectText('This is outside your working time.');
+    });
+
+    test('is not sent once it is removed', async () => {
+        const worker = await openPastMissingEntry();
+        await pressControl('Add a break');
+
+        await pressControl('Remove break');
+        await pressControl('Send request');
+
+        expect(await waitForRequests(worker, 'pending', 1)).toMatchObject([{ proposedBreaks: [] }]);
+    });
+
+    test('is shown to the lead with the net time', async () => {
+        const { lead, worker, project } = await createSite(server);
+        const proposedBreaks = [{ startsAt: getTimestamp('10:00'), endsAt: getTimestamp('10:45') }];
+        await createRequest(worker, { ...buildMissingPayload(project), proposedBreaks });
+        await launchApp(lead);
+
+        await pressControl('Approvals: 1');
+
+        await expectText('45 min break · 12:00 – 12:45');
+        await expectText('7 h 45 min worked');
+    });
+});
+
 test('an absence files one request for each selected day, with one groupId', async () => {
     const { worker } = await createSite(server);
     await launchApp(worker);

@@ -1,19 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
+import { BottomBar } from '../../components/BottomBar';
 import { Button } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
 import { Header, LEAD_CARD_OVERLAP } from '../../components/Header';
 import { QueryPlaceholder } from '../../components/QueryPlaceholder';
 import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
 import { DetailSkeleton } from '../../components/Skeleton';
 import { SyncBanner } from '../../components/SyncState';
-import { useAction } from '../../hooks/useAction';
 import { useClockState, useClockStore } from '../../hooks/useClock';
 import { useCurrentProjects, useProjects } from '../../hooks/useProjects';
 import { useLastWorkEntry, useOpenEntry } from '../../hooks/useTimeEntries';
-import { useWorkspace } from '../../hooks/useWorkspace';
+import { NoProjectState } from '../projects/NoProjectState';
 import { useEntryStatus } from '../time/useEntryStatus';
 import { ClockedInCard } from './ClockedInCard';
 import { ClockedOutCard } from './ClockedOutCard';
@@ -28,31 +27,24 @@ function useSelectedProject(projects, lastEntry) {
     return projects.length === 1 ? projects[0] : projects.find(({ id }) => id === projectId);
 }
 
-function NoProjects() {
+function RequestBar({ refusal: { projectId, attemptedAt } }) {
     const { t } = useTranslation();
-    const syncNow = useAction(useWorkspace().sync.syncNow);
-    const action = {
-        label: t('projects.empty.checkAgain'),
-        icon: 'refresh-cw',
-        isBusy: syncNow.isPending,
-        onPress: () => syncNow.run(),
-    };
+    const navigation = useNavigation();
+    const params = { type: 'missing', projectId, proposedStart: attemptedAt };
     return (
-        <EmptyState icon="clock" title={t('projects.empty.title')} message={t('clock.noProjects')} action={action} />
+        <BottomBar>
+            <Button
+                variant="secondary"
+                label={t('clock.requestInstead')}
+                onPress={() => navigation.navigate('TimeRequest', params)}
+            />
+        </BottomBar>
     );
 }
 
-function ClockContent({ entry, status, lastEntry, projects }) {
-    const { t } = useTranslation();
-    const navigation = useNavigation();
-    const refusal = useClockState((state) => state.refusal);
+function ClockContent({ entry, status, lastEntry, projects, refusal }) {
     const selectedProject = useSelectedProject(projects, lastEntry);
     const entryPosition = entry && { lat: entry.inLat, lng: entry.inLng };
-
-    function openRequestForm() {
-        const { projectId, attemptedAt } = refusal;
-        navigation.navigate('TimeRequest', { type: 'missing', projectId, proposedStart: attemptedAt });
-    }
 
     return (
         <ScrollContent overlapsHeader>
@@ -66,7 +58,6 @@ function ClockContent({ entry, status, lastEntry, projects }) {
                 position={refusal ? refusal.position : entryPosition}
                 isOutside={refusal?.error.code === 'outside_geofence'}
             />
-            {refusal && <Button variant="secondary" label={t('clock.requestInstead')} onPress={openRequestForm} />}
             <TodayEntries />
         </ScrollContent>
     );
@@ -75,6 +66,7 @@ function ClockContent({ entry, status, lastEntry, projects }) {
 export function ClockScreen() {
     const { t } = useTranslation();
     const store = useClockStore();
+    const refusal = useClockState((state) => state.refusal);
     const projects = useCurrentProjects();
     const queries = [useOpenEntry(), useLastWorkEntry(), useProjects()];
     const [{ data: entry }, { data: lastEntry }, projectsQuery] = queries;
@@ -93,15 +85,22 @@ export function ClockScreen() {
                 overlap={isReady ? LEAD_CARD_OVERLAP : 0}
             />
             {isReady ? (
-                <ClockContent entry={entry} status={status} lastEntry={lastEntry} projects={projects} />
+                <ClockContent
+                    entry={entry}
+                    status={status}
+                    lastEntry={lastEntry}
+                    projects={projects}
+                    refusal={refusal}
+                />
             ) : (
                 <ScrollContent>
                     <QueryPlaceholder query={unsettledQuery ?? projectsQuery} skeleton={<DetailSkeleton />}>
-                        <NoProjects />
+                        <NoProjectState icon="clock" message={t('clock.noProjects')} />
                     </QueryPlaceholder>
                     <RefusedEntries />
                 </ScrollContent>
             )}
+            {refusal && <RequestBar refusal={refusal} />}
         </Screen>
     );
 }

@@ -47,7 +47,12 @@ export function OverdueCard({ entry }) {
                 <OpenEntryCaption entry={entry} status="overdue" />
             </ListRow>
             <DateField control={control} name="date" label={t('clock.overdue.date')} />
-            <TimeField control={control} name="time" label={t('clock.overdue.time')} />
+            <TimeField
+                control={control}
+                name="time"
+                label={t('clock.overdue.time')}
+                messages={{ required: t('clock.overdue.timeRequired') }}
+            />
             <Button
                 icon="check"
                 label={t('clock.overdue.save')}

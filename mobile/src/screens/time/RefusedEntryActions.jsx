@@ -29,9 +29,11 @@ export function RefusedEntryActions({ entry, onDiscarded }) {
     function openRequestForm() {
         navigation.navigate('TimeRequest', {
             type: 'missing',
+            refusedEntryId: entry.id,
             projectId: entry.projectId,
             proposedStart: entry.clockIn,
-            proposedEnd: entry.clockOut ?? undefined,
+            proposedEnd: entry.clockOut,
+            proposedBreaks: entry.breaks,
         });
     }
 

@@ -56,8 +56,9 @@ function RequestAgainButton({ group }) {
     const { t } = useTranslation();
     const navigation = useNavigation();
     const { dates } = useRequestTexts(group);
-    const [{ type, entryId, projectId, absenceType, proposedStart, proposedEnd }] = group.requests;
-    const params = { type, entryId, projectId, absenceType, proposedStart, proposedEnd, dates };
+    const [{ id, type, entryId, projectId, absenceType, proposedStart, proposedEnd, proposedBreaks }] = group.requests;
+    const times = { proposedStart, proposedEnd, proposedBreaks, dates };
+    const params = { rejectedRequestId: id, type, entryId, projectId, absenceType, ...times };
     return (
         <Button
             icon="edit-3"

@@ -1,22 +1,23 @@
 import { hasFields } from '@chalkline/domain/changes';
 import { ABSENCE_TYPES } from '@chalkline/domain/timeRequests';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Card } from '../../components/Card';
 import { CheckboxField } from '../../components/form/CheckboxField';
 import { ChoiceField } from '../../components/form/ChoiceField';
 import { DateField } from '../../components/form/DateField';
 import { SelectField } from '../../components/form/SelectField';
 import { TextField } from '../../components/form/TextField';
-import { TimeField } from '../../components/form/TimeField';
 import { spacing } from '../../constants/theme';
 import { useRequestPreview } from '../../hooks/useTimeRequests';
 import { MAX_ABSENCE_DAYS } from './absenceDates';
 import { AbsenceDaysField } from './AbsenceDaysField';
+import { BreakFields } from './BreakFields';
 import { EntryField } from './EntryField';
 import { OverlapWarning } from './OverlapWarning';
 import { buildPayloads, findCorrectedEntry, findFormErrors } from './requestFormValues';
 import { RequestTimes } from './RequestTimes';
+import { TimeRangeFields } from './TimeRangeFields';
 
 function ProjectField({ control, values: { type, projectId }, projects }) {
     const { t } = useTranslation();
@@ -67,14 +68,14 @@ function AbsenceFields({ control, values }) {
 
 function TimeFields({ control, values }) {
     const { t } = useTranslation();
-    // The placeholder of an empty field needs the full width.
-    const fieldStyle = values.endTime === null ? styles.fullWidth : styles.halfWidth;
     return (
         <>
-            <View style={styles.row}>
-                <TimeField control={control} name="startTime" label={t('timeRequests.form.start')} style={fieldStyle} />
-                <TimeField control={control} name="endTime" label={t('timeRequests.form.end')} style={fieldStyle} />
-            </View>
+            <TimeRangeFields
+                control={control}
+                start={{ name: 'startTime', label: t('timeRequests.form.start') }}
+                end={{ name: 'endTime', label: t('timeRequests.form.end') }}
+                isEndEmpty={values.endTime === null}
+            />
             <CheckboxField control={control} name="endsNextDay" label={t('timeRequests.form.endsNextDay')} />
         </>
     );
@@ -107,6 +108,7 @@ export function RequestFields({ control, values, context, onSelectEntry }) {
             {showsWorkDate && <DateField control={control} name="date" label={t('timeRequests.form.date')} />}
             {type === 'absence' && <AbsenceFields control={control} values={values} />}
             {(showsWorkDate || type === 'absence') && <TimeFields control={control} values={values} />}
+            {type === 'missing' && <BreakFields control={control} values={values} timeZone={timeZone} />}
             {!hasFields(findFormErrors(values, context)) && (
                 <RequestPreview payloads={buildPayloads(values, timeZone)} />
             )}
@@ -123,8 +125,5 @@ export function RequestFields({ control, values, context, onSelectEntry }) {
 }
 
 const styles = StyleSheet.create({
-    row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
-    halfWidth: { flex: 1 },
-    fullWidth: { width: '100%' },
     preview: { padding: spacing.md },
 });

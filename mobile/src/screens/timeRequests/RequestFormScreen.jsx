@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { Banner } from '../../components/Banner';
 import { BottomBar } from '../../components/BottomBar';
 import { Button } from '../../components/Button';
 import { DraftGate } from '../../components/form/DraftGate';
@@ -22,7 +23,13 @@ import { useRequestOptions } from '../../hooks/useTimeRequests';
 import { useOrganization, useWorkspace } from '../../hooks/useWorkspace';
 import { showSuccess } from '../../utils/feedback';
 import { RequestFields } from './RequestFields';
-import { buildInitialValues, buildPayloads, createRequestFormSchema, getTimeValues } from './requestFormValues';
+import { buildInitialValues, buildPayloads, createRequestFormSchema } from './requestFormValues';
+import { getTimeValues } from './timeValues';
+
+/** Returns the id of the record that the form was opened from, if any. */
+function getSourceId({ rejectedRequestId, refusedEntryId, entryId }) {
+    return rejectedRequestId ?? refusedEntryId ?? entryId;
+}
 
 /** Returns the form's values. The fields depend on each other, so a change revalidates all of them. */
 function useValidatedValues({ control, trigger, formState: { isSubmitted } }) {
@@ -47,6 +54,7 @@ function RequestForm({ params, options, draft }) {
     const initialValues = buildInitialValues(params, context);
     const form = useDraftForm({ draft, schema: createRequestFormSchema(context), initialValues });
     const values = useValidatedValues(form);
+    const isTypeFixed = Boolean(getSourceId(params));
 
     function setValues(newValues) {
         Object.entries(newValues).forEach(([name, value]) => form.setValue(name, value));
@@ -63,10 +71,11 @@ function RequestForm({ params, options, draft }) {
 
     const send = useAction(async ({ reason, ...validValues }) => {
         const payloads = buildPayloads(validValues, timeZone).map((payload) => ({ ...payload, reason }));
-        await saveTimeRequests(workspace, { id, payloads, createId });
+        await saveTimeRequests(workspace, { id, payloads, createId, refusedEntryId: params.refusedEntryId });
         showSuccess(t('timeRequests.form.saved'));
         await form.removeDraft();
-        if (!params.type) {
+        // A replaced clock-in has no screen to return to.
+        if (!params.type || params.refusedEntryId) {
             navigation.popTo('Tabs', { screen: 'Time', params: { section: 'requests' } });
         } else if (navigation.isFocused()) {
             navigation.goBack();
@@ -78,9 +87,9 @@ function RequestForm({ params, options, draft }) {
             <Header
                 leading="close"
                 title={t('timeRequests.title')}
-                subtitle={params.type && t(`timeRequests.types.${params.type}`)}
+                subtitle={isTypeFixed && t(`timeRequests.types.${values.type}`)}
             >
-                {!params.type && (
+                {!isTypeFixed && (
                     <SegmentedTabs
                         tabs={TIME_REQUEST_TYPES.map((value) => ({ value, label: t(`timeRequests.types.${value}`) }))}
                         value={values.type}
@@ -90,6 +99,9 @@ function RequestForm({ params, options, draft }) {
             </Header>
             <FormContent key={values.type}>
                 {form.isRestored && <DraftNotice onDiscard={() => form.resetDraft(initialValues)} />}
+                {Boolean(params.refusedEntryId) && (
+                    <Banner tone="blue" icon="info" message={t('timeRequests.form.replacesClockIn')} />
+                )}
                 <RequestFields control={form.control} values={values} context={context} onSelectEntry={selectEntry} />
             </FormContent>
             <BottomBar>
@@ -106,14 +118,15 @@ function RequestForm({ params, options, draft }) {
 }
 
 /**
- * The route's optional `type` fixes the kind of request. `entryId`, `projectId`, `absenceType`, `proposedStart`,
- * `proposedEnd` and the `dates` of an absence prefill it.
+ * The route's optional `type`, `entryId`, `projectId`, `absenceType`, `proposedStart`, `proposedEnd`, `proposedBreaks`
+ * and the `dates` of an absence prefill the form. Sending it replaces the clock-in `refusedEntryId`.
+ * `rejectedRequestId` names the request that it repeats.
  */
 export function RequestFormScreen({ route: { params = {} } }) {
     const { t } = useTranslation();
     const query = useRequestOptions(params.entryId);
     const title = t('timeRequests.title');
-    const draftName = ['timeRequest', params.type, params.entryId ?? params.projectId].filter(Boolean).join('/');
+    const draftName = `timeRequest/${getSourceId(params) ?? 'new'}`;
     return (
         <RecordGate query={query} title={title}>
             {(options) => (

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
+import { IconText } from '../../components/IconText';
 import { radii, spacing, tones } from '../../constants/theme';
 import { useFormatters } from '../../hooks/useFormatters';
 import { joinDetails } from '../../utils/text';
@@ -71,7 +72,25 @@ function AbsenceBox({ group }) {
     );
 }
 
-/** The recorded and the requested times side by side, or the days of an absence. */
+function WorkSummary({ entry }) {
+    const { t } = useTranslation();
+    const { formatDuration, formatTimeRange } = useFormatters();
+    const { breakMinutes, netMinutes } = getEntryDurations(entry);
+    const breakText = joinDetails([
+        t('time.breakDuration', { duration: formatDuration(breakMinutes) }),
+        entry.breaks.map(({ startsAt, endsAt }) => formatTimeRange(startsAt, endsAt)).join(', '),
+    ]);
+    return (
+        <View>
+            <IconText icon="coffee" numberOfLines={3}>
+                {breakMinutes > 0 ? breakText : t('time.entry.noBreak')}
+            </IconText>
+            <IconText icon="clock">{t('time.entry.total.work', { duration: formatDuration(netMinutes) })}</IconText>
+        </View>
+    );
+}
+
+/** The recorded and the requested times side by side, or the days of an absence. A missing entry adds its breaks. */
 export function RequestTimes({ group }) {
     const { t } = useTranslation();
     const [{ type }] = group.requests;
@@ -79,23 +98,27 @@ export function RequestTimes({ group }) {
         return <AbsenceBox group={group} />;
     }
     return (
-        <View style={styles.row}>
-            {type === 'correction' ? (
-                <RecordedBox group={group} />
-            ) : (
-                <TimeBox
-                    tone={tones.gray}
-                    label={t('timeRequests.recorded')}
-                    text={t('timeRequests.nothingRecorded')}
-                />
-            )}
-            <Icon name="arrow-right" size={16} style={styles.arrow} />
-            <RequestedBox group={group} />
+        <View style={styles.column}>
+            <View style={styles.row}>
+                {type === 'correction' ? (
+                    <RecordedBox group={group} />
+                ) : (
+                    <TimeBox
+                        tone={tones.gray}
+                        label={t('timeRequests.recorded')}
+                        text={t('timeRequests.nothingRecorded')}
+                    />
+                )}
+                <Icon name="arrow-right" size={16} style={styles.arrow} />
+                <RequestedBox group={group} />
+            </View>
+            {type === 'missing' && <WorkSummary entry={group.proposedEntries[0]} />}
         </View>
     );
 }
 
 const styles = StyleSheet.create({
+    column: { gap: spacing.sm },
     row: { flexDirection: 'row', gap: 6 },
     box: {
         flexGrow: 1,

@@ -1,22 +1,12 @@
-import { addDaysToDate, countDaysBetween, getInstant, getLocalDate, getLocalTime } from '@chalkline/domain/dates';
+import { getLocalDate } from '@chalkline/domain/dates';
 import { buildProposedEntry, findTimeRangeErrors, reasonSchema } from '@chalkline/domain/timeRequests';
 import { z } from 'zod';
 import { findLastDateErrorCode, getRangeValues, listSelectedDates } from './absenceDates';
+import { buildProposedBreaks, buildProposedRange, getBreakValues, getTimeValues } from './timeValues';
 
 // The `context` of these functions is `{ entries, projects, timeZone, getNow }`.
 
 const DEFAULT_TIMES = { startTime: '07:00', endTime: '15:00', endsNextDay: false };
-
-/** Converts two timestamps to the form's date and time fields. `end` can be missing. */
-export function getTimeValues(start, end, timeZone) {
-    const date = getLocalDate(start, timeZone);
-    return {
-        date,
-        startTime: getLocalTime(start, timeZone),
-        endTime: end ? getLocalTime(end, timeZone) : null,
-        endsNextDay: Boolean(end) && countDaysBetween(date, getLocalDate(end, timeZone)) === 1,
-    };
-}
 
 // Only a missing entry can name a project that the user has left.
 function getInitialProjectId(type, projectId, { entries, projects }) {
@@ -42,6 +32,7 @@ export function buildInitialValues(params, context) {
         projectId: getInitialProjectId(type, params.projectId, context),
         absenceType: params.absenceType ?? 'vacation',
         ...timeValues,
+        breaks: getBreakValues(params.proposedBreaks ?? [], timeZone),
         lastDate: null,
         selectionByDate: {},
         ...(params.dates && getRangeValues(params.dates)),
@@ -51,15 +42,14 @@ export function buildInitialValues(params, context) {
 
 /** Returns the create payload of each day, without the reason. */
 export function buildPayloads(values, timeZone) {
-    const { type, entryId, projectId, absenceType, startTime, endTime, endsNextDay } = values;
-    const fieldsByType = { correction: { entryId }, missing: { projectId }, absence: { absenceType, projectId } };
+    const { type, entryId, projectId, absenceType } = values;
+    const fieldsByType = {
+        correction: { entryId },
+        missing: { projectId, proposedBreaks: buildProposedBreaks(values, timeZone) },
+        absence: { absenceType, projectId },
+    };
     const dates = type === 'absence' ? listSelectedDates(values) : [values.date];
-    return dates.map((date) => ({
-        type,
-        ...fieldsByType[type],
-        proposedStart: getInstant(date, startTime, timeZone),
-        proposedEnd: getInstant(endsNextDay ? addDaysToDate(date, 1) : date, endTime, timeZone),
-    }));
+    return dates.map((date) => ({ type, ...fieldsByType[type], ...buildProposedRange({ ...values, date }, timeZone) }));
 }
 
 export function findCorrectedEntry({ type, entryId }, entries) {
@@ -71,18 +61,39 @@ function findDateErrors(values) {
     return { lastDate, selectionByDate: !lastDate && listSelectedDates(values).length === 0 && 'required' };
 }
 
+function findBreakEndErrorCode({ startsAt, endsAt }, proposedEnd) {
+    if (endsAt === null) {
+        return 'required';
+    }
+    if (endsAt <= startsAt) {
+        return 'end_before_start';
+    }
+    return endsAt > proposedEnd ? 'out_of_range' : null;
+}
+
+function findBreakErrors({ proposedStart, proposedEnd, proposedBreaks }) {
+    return Object.fromEntries(
+        proposedBreaks.flatMap((proposedBreak, index) => [
+            [`breaks.${index}.startTime`, proposedBreak.startsAt < proposedStart && 'out_of_range'],
+            [`breaks.${index}.endTime`, findBreakEndErrorCode(proposedBreak, proposedEnd)],
+        ]),
+    );
+}
+
 function findTimeErrors(values, entry, { timeZone, getNow }) {
     if (values.endTime === null) {
         return { endTime: 'required' };
     }
-    const dailyErrors = buildPayloads(values, timeZone).map((payload) =>
-        findTimeRangeErrors(buildProposedEntry(payload, entry), getNow()),
-    );
+    const payloads = buildPayloads(values, timeZone);
+    const dailyErrors = payloads.map((payload) => findTimeRangeErrors(buildProposedEntry(payload, entry), getNow()));
     const { proposedStart, proposedEnd } = Object.assign({}, ...dailyErrors);
-    return { startTime: proposedStart, endTime: proposedEnd };
+    if (proposedStart || proposedEnd) {
+        return { startTime: proposedStart, endTime: proposedEnd };
+    }
+    return values.type === 'missing' ? findBreakErrors(payloads[0]) : {};
 }
 
-/** Returns field → error code for every field but `reason`. */
+/** Returns field path → error code for every field but `reason`. */
 export function findFormErrors(values, context) {
     const entry = findCorrectedEntry(values, context.entries);
     if (values.type === 'correction' && !entry) {
@@ -98,8 +109,8 @@ export function findFormErrors(values, context) {
 
 export function createRequestFormSchema(context) {
     return z.looseObject({ reason: reasonSchema }).superRefine((values, refinement) => {
-        for (const [field, message] of Object.entries(findFormErrors(values, context))) {
-            refinement.addIssue({ code: 'custom', path: [field], message });
+        for (const [path, message] of Object.entries(findFormErrors(values, context))) {
+            refinement.addIssue({ code: 'custom', path: path.split('.'), message });
         }
     });
 }
