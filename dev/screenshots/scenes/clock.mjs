@@ -2,7 +2,7 @@ import { getInstant } from '@chalkline/domain/dates';
 import { getWeek } from '@chalkline/domain/periods';
 import { buildPosition } from '@chalkline/server/test/timeEntries/entryFixtures.js';
 import { getDemoDate, TIME_ZONE } from '../../demo/demoTime.mjs';
-import { DEMO_PASSWORD, LOGINS } from '../../demo/logins.mjs';
+import { LOGINS } from '../../demo/logins.mjs';
 import { defineScene } from '../scene.mjs';
 
 const MINUTE_MS = 60_000;
@@ -132,7 +132,6 @@ defineScene('the clock before its first use', async (app) => {
     await app.capture('clock-no-choice');
     await app.pressControl(app.t('clock.clockIn'));
     await app.pressText('Canal bridge');
-    await app.pressControl(app.t('clock.clockIn'));
     await app.capture('clock-no-site-coordinates');
 });
 
@@ -142,16 +141,4 @@ defineScene('the clock without a project', async (app) => {
     await app.capture('time-week-empty');
     await app.pressControl(app.t('clock.open'));
     await app.capture('clock-no-projects');
-});
-
-defineScene('the clock before the first sync', async (app) => {
-    await app.page.route('**/sync*', () => {});
-    await app.submitSignIn(LOGINS.worker.identifier, DEMO_PASSWORD);
-    await app.pressControl(app.t('clock.button'));
-    await app.capture('clock-loading');
-    await app.pressControl(app.t('common.back'));
-    await openTab(app, 'Time');
-    await app.capture('time-week-loading');
-    await app.setOffline(true);
-    await app.capture('time-week-unreachable');
 });

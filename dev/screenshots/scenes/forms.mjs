@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { LOGINS } from '../../demo/logins.mjs';
+import { reconnectWithRefusal } from '../refusals.mjs';
 import { defineScene } from '../scene.mjs';
 
 const POUR_RECORD = 'Concrete pour record';
@@ -99,6 +100,9 @@ defineScene('filling and signing a form offline', async (app) => {
     await app.capture('form-signature-empty');
     await drawSignature(app);
     await app.capture('form-signature');
+    await app.pressControl(app.t('common.close'));
+    await app.capture('form-signature-discard');
+    await app.pressControl(app.t('common.cancel'));
     await app.pressControl(app.t('common.done'));
     await app.capture('form-signed');
     await app.pressControl(`${markRequired('Signature')}: ${app.t('forms.signature.signed')}`);
@@ -122,6 +126,13 @@ defineScene('filling and signing a form offline', async (app) => {
     await app.openPath('/');
     await app.expectText(app.t('forms.fill.alreadySubmitted.title'));
     await app.capture('form-already-submitted');
+
+    await app.pressControl(app.t('forms.fill.alreadySubmitted.action'));
+    await reconnectWithRefusal(app, 403, { code: 'forbidden' });
+    await app.capture('form-not-sent');
+    await app.openPath('/forms?section=submissions');
+    await app.expectText(app.t('sync.state.failed'));
+    await app.capture('forms-submissions-not-sent');
 });
 
 defineScene('drafts and a rejected form', async (app) => {

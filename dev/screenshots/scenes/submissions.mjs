@@ -1,19 +1,10 @@
 import { LOGINS } from '../../demo/logins.mjs';
+import { reconnectWithRefusal } from '../refusals.mjs';
 import { defineScene } from '../scene.mjs';
 
 async function scrollToEnd({ page }) {
     await page.mouse.move(180, 400);
     await page.mouse.wheel(0, 3000);
-}
-
-// The demo data is shared, so the refusal is made up in the browser.
-function refuseReviews(route) {
-    const error = { code: 'already_reviewed', message: '', details: { status: 'rejected' } };
-    const results = route
-        .request()
-        .postDataJSON()
-        .items.map(({ id }) => ({ id, status: 409, error }));
-    return route.fulfill({ json: { results } });
 }
 
 defineScene('reviewing a form', async (app) => {
@@ -33,14 +24,16 @@ defineScene('reviewing a form', async (app) => {
     await app.capture('submission-share');
     await app.pressControl(t('common.close'));
 
-    await app.page.route('**/outbox', refuseReviews);
     await app.setOffline(true);
     await app.pressControl(t('approvals.approve'));
     await app.findText(t('sync.banner.pending')).scrollIntoViewIfNeeded();
     await app.capture('submission-waiting');
-    await app.setOffline(false);
-    await app.expectText(t('sync.banner.failed'));
+    await reconnectWithRefusal(app, 409, { code: 'already_reviewed' });
     await app.capture('submission-not-sent');
+    await app.openPath('/approvals');
+    await app.expectText(t('approvals.approve'));
+    await app.findText(t('sync.state.failed')).evaluate((element) => element.scrollIntoView({ block: 'center' }));
+    await app.capture('approvals-not-sent');
 });
 
 defineScene('the reviewed forms of a worker', async (app) => {

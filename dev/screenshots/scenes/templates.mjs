@@ -1,5 +1,8 @@
 import { LOGINS } from '../../demo/logins.mjs';
+import { reconnectWithRefusal } from '../refusals.mjs';
 import { defineScene } from '../scene.mjs';
+
+const LONG_NAME = 'Weekly inspection of tower cranes, hoists and lifting accessories';
 
 async function openTemplates(app, login) {
     await app.signIn(login);
@@ -50,7 +53,7 @@ defineScene('the first templates of a company', async (app) => {
     await app.pressControl(t('common.save'));
     await app.expectText(t('templates.editor.fieldsRequired'));
     await app.capture('template-no-fields');
-    await app.fillField(t('templates.editor.name'), 'Crane check');
+    await app.fillField(t('templates.editor.name'), LONG_NAME);
     await app.pressControl(t('templates.editor.addField'));
     await app.capture('template-field-types');
     await app.pressText(t('templates.typeHints.select'));
@@ -63,4 +66,13 @@ defineScene('the first templates of a company', async (app) => {
     await app.pressControl(t('common.save'));
     await app.pressControl(t('templates.gallery.add', { name: t('templates.starters.dailyReport.name') }));
     await app.capture('templates-waiting');
+
+    await reconnectWithRefusal(app, 403, { code: 'forbidden' });
+    await app.capture('templates-not-sent');
+    await app.pressText(LONG_NAME);
+    await app.capture('template-not-sent');
+    await app.pressControl(t('common.close'));
+    await app.openPath('/forms');
+    await app.expectText(t('forms.start.noProject.title'));
+    await app.capture('forms-no-project-admin');
 });

@@ -81,6 +81,10 @@ defineScene('night shift and absence requests', async (app) => {
     await app.capture('requests-form-error');
     await app.pressControl(t('timeRequests.form.endsNextDay'), 'checkbox');
     await app.capture('requests-form-night-shift');
+    await app.pressControl(t('timeRequests.form.break.add'));
+    await app.capture('requests-form-break');
+    await pickHour(app, 'break.end', '07');
+    await app.capture('requests-form-break-error');
     await app.pressControl(t('common.close'));
     await app.pressControl(t('common.discard'));
     await app.pressControl(t('timeRequests.list.emptyAction'));
@@ -121,9 +125,9 @@ defineScene('request for a former project', async (app) => {
     await app.capture('requests-form-former-project');
     await pickHour(app, 'end', '15');
     await app.pressControl(t('timeRequests.form.send'));
-    await app.expectText(t('clock.refused.requested'));
-    await app.pressControl(t('common.back'));
-    await openRequests(app);
+    await app.expectText(t('timeRequests.list.pending'));
+    await app.expectText(t('sync.state.failed'));
+    await app.capture('requests-not-sent');
     await app.pressText(t('sync.state.failed'));
     await app.capture('requests-detail-failed');
 });
