@@ -1,27 +1,17 @@
-import { channelStateUpdateSchema } from '@chalkline/domain/chat';
-import { parseInput } from '@chalkline/domain/validation';
+import { hasReadAllMessages, limitReadTime, parseChannelStateUpdate } from '@chalkline/domain/writes/chat';
 import { queueEvent } from '../../realtime/events.js';
 import { getActorChannel } from '../channels/service.js';
 import { findLatestSentAt } from '../messages/queries.js';
 import { markChatNotificationRead } from '../notifications/queries.js';
-import { acceptLatestChanges } from '../outbox/lastWriteWins.js';
 import { recordRemovals } from '../records/service.js';
 import * as queries from './queries.js';
 
-// All users' states of a channel share its id and so its stamps, hence one field name per user.
-function acceptLatestMuted(write, userId, muted) {
-    const field = `muted:${userId}`;
-    return muted === undefined ? undefined : acceptLatestChanges(write, { [field]: muted })[field];
-}
-
 async function markChannelRead(transaction, actor, channel, readAt) {
     const latestSentAt = await findLatestSentAt(transaction, channel.id);
-    // A time in the future would mark messages as read before they are sent.
-    const limit = latestSentAt > transaction.changedAt ? latestSentAt : transaction.changedAt;
     const lastReadAt = await queries.saveChannelState(transaction, actor.id, channel, {
-        lastReadAt: readAt < limit ? readAt : limit,
+        lastReadAt: limitReadTime(readAt, { latestSentAt, now: transaction.changedAt }),
     });
-    if (latestSentAt === null || lastReadAt >= latestSentAt) {
+    if (hasReadAllMessages(lastReadAt, latestSentAt)) {
         await markChatNotificationRead(transaction, actor.id, channel.id);
     }
     const audience = { scope: 'user', userId: actor.id };
@@ -30,10 +20,8 @@ async function markChannelRead(transaction, actor, channel, readAt) {
 
 export async function updateChannelState(transaction, actor, write) {
     const channel = getActorChannel(actor, write.docId);
-    const { lastReadAt, muted } = parseInput(channelStateUpdateSchema, write.payload);
-    await queries.saveChannelState(transaction, actor.id, channel, {
-        muted: acceptLatestMuted(write, actor.id, muted),
-    });
+    const { lastReadAt, muted } = parseChannelStateUpdate(actor, write);
+    await queries.saveChannelState(transaction, actor.id, channel, { muted });
     if (lastReadAt) {
         await markChannelRead(transaction, actor, channel, lastReadAt);
     }

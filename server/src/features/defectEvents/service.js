@@ -1,8 +1,9 @@
 import { defectCommentSchema } from '@chalkline/domain/defects';
 import { parseInput } from '@chalkline/domain/validation';
-import { notifyAboutDefect } from '../defects/notifications.js';
+import { buildCommentNotification, buildDefectEvent } from '@chalkline/domain/writes/defects';
 import { getVisibleDefect } from '../defects/service.js';
 import { assertProjectPhotos } from '../fileItems/service.js';
+import { notifyUsers } from '../notifications/service.js';
 import * as queries from './queries.js';
 
 export async function createDefectComment(transaction, actor, write) {
@@ -10,16 +11,8 @@ export async function createDefectComment(transaction, actor, write) {
     const defect = await getVisibleDefect(transaction, actor, comment.defectId);
     await assertProjectPhotos(transaction, defect.projectId, comment.photoIds);
 
-    await queries.insertDefectEvent(transaction, {
-        ...comment,
-        id: write.docId,
-        projectId: defect.projectId,
-        userId: actor.id,
-        at: write.writtenAt,
-    });
-    await notifyAboutDefect(transaction, actor, defect, 'defect_commented', [
-        ...defect.responsibleIds,
-        defect.createdBy,
-        ...(await queries.listCommenterIds(transaction, defect.id)),
-    ]);
+    const event = buildDefectEvent(actor, defect, write, comment);
+    await queries.insertDefectEvent(transaction, { ...event, id: write.docId });
+    const commenterIds = await queries.listCommenterIds(transaction, defect.id);
+    await notifyUsers(transaction, actor, buildCommentNotification(defect, commenterIds));
 }

@@ -1,11 +1,12 @@
 import { getLocalDate } from '@chalkline/domain/dates';
+import { buildDefectNotification } from '@chalkline/domain/writes/defects';
 import { runWriteTransaction } from '../../db/transactions.js';
-import { notifyAboutDefect } from './notifications.js';
+import { notifyUsers } from '../notifications/service.js';
 import * as queries from './queries.js';
 
 async function remindResponsibleUsers(transaction, today) {
     for (const defect of await queries.insertOverdueReminders(transaction, today)) {
-        await notifyAboutDefect(transaction, null, defect, 'defect_overdue', defect.responsibleIds);
+        await notifyUsers(transaction, null, buildDefectNotification('defect_overdue', defect, defect.responsibleIds));
     }
 }
 

@@ -1,4 +1,5 @@
 import { DELETED_USER_NAME } from '@chalkline/domain/deletion';
+import { getSuccessorId } from '@chalkline/domain/writes/users';
 import { queueSyncHint } from '../../realtime/events.js';
 import { endUserSessions } from '../auth/sessions.js';
 import { removeChannelStates } from '../channelStates/service.js';
@@ -10,8 +11,7 @@ import { removeRequestNotifications } from './notifications.js';
 import { clearUserFields, deleteOwnNotifications } from './queries.js';
 
 async function reassignProjectsToAdmin(transaction, userId) {
-    const successor = (await listActiveAdmins(transaction)).find(({ id }) => id !== userId);
-    await reassignLedProjects(transaction, userId, successor.id);
+    await reassignLedProjects(transaction, userId, getSuccessorId(userId, await listActiveAdmins(transaction)));
 }
 
 async function eraseChat(transaction, userId) {

@@ -1,15 +1,11 @@
+import { buildDeletionNotification } from '@chalkline/domain/writes/users';
 import { notifyUsers } from '../notifications/service.js';
 import { recordRemovals } from '../records/service.js';
 import { listActiveAdmins } from '../users/queries.js';
 import * as queries from './queries.js';
 
 export async function notifyAdminsOfRequest(transaction, actor) {
-    const adminIds = (await listActiveAdmins(transaction)).map(({ id }) => id);
-    await notifyUsers(transaction, actor, adminIds, {
-        type: 'deletion_requested',
-        projectId: null,
-        target: { collection: 'users', id: actor.id },
-    });
+    await notifyUsers(transaction, actor, buildDeletionNotification(actor.id, await listActiveAdmins(transaction)));
 }
 
 export async function removeRequestNotifications(transaction, userId) {

@@ -1,5 +1,4 @@
-import { ConflictError, ForbiddenError } from '@chalkline/domain/errors';
-import { canManageUsers, isLastAdmin } from '@chalkline/domain/permissions/users';
+import { assertCanAnonymize, assertNotLastAdmin } from '@chalkline/domain/writes/users';
 import { queueSyncHint } from '../../realtime/events.js';
 import { writeAsActor } from '../auth/actor.js';
 import { deleteQueuedMedia } from '../files/cleanup.js';
@@ -44,15 +43,8 @@ export async function eraseUser(transaction, userId) {
 export async function confirmDeletion(context, session, userId) {
     const anonymizedUser = await writeAsActor(context, session, async (transaction, actor) => {
         const user = await getVisibleUser(transaction, actor, userId);
-        if (!canManageUsers(actor)) {
-            throw new ForbiddenError(`User ${actor.id} cannot anonymize users`);
-        }
-        if (!user.deletionRequestedAt) {
-            throw new ConflictError('no_deletion_request');
-        }
-        if (isLastAdmin(user, await listActiveAdmins(transaction))) {
-            throw new ConflictError('last_admin');
-        }
+        assertCanAnonymize(actor, user);
+        assertNotLastAdmin(user, await listActiveAdmins(transaction));
         await eraseUser(transaction, user.id);
         return getVisibleUser(transaction, actor, user.id);
     });

@@ -1,31 +1,13 @@
-import { excludeIds } from '@chalkline/domain/changes';
-import { ValidationError } from '@chalkline/domain/errors';
+import { assertUploadsFound } from '@chalkline/domain/writes/references';
 import * as queries from './queries.js';
 
 /**
  * Attaches the actor's own uploads to a record, which lets everyone who sees the record download them.
- * Returns their media objects. `field` names the payload field in a refusal.
+ * Returns their media objects. `uploads` is `{ storageKeys, field, imagesOnly }`.
  */
-export async function attachMedia(
-    transaction,
-    actor,
-    { collection, recordId, storageKeys, field, imagesOnly = false },
-) {
-    const mediaObjects = await queries.insertMediaReferences(transaction, actor.id, {
-        collection,
-        recordId,
-        storageKeys,
-    });
-    const unknownStorageKeys = excludeIds(
-        storageKeys,
-        mediaObjects.map(({ storageKey }) => storageKey),
-    );
-    if (unknownStorageKeys.length > 0) {
-        // The phone uploads these files again if it still has them.
-        throw new ValidationError({ [field]: 'unknown_file' }, { unknownStorageKeys });
-    }
-    if (imagesOnly && mediaObjects.some(({ width }) => width === null)) {
-        throw new ValidationError({ [field]: 'not_an_image' });
-    }
+export async function attachMedia(transaction, actor, { collection, recordId }, uploads) {
+    const reference = { collection, recordId, storageKeys: uploads.storageKeys };
+    const mediaObjects = await queries.insertMediaReferences(transaction, actor.id, reference);
+    assertUploadsFound(uploads, mediaObjects);
     return mediaObjects;
 }

@@ -1,6 +1,10 @@
 import { parseMessage } from '@chalkline/domain/chat';
-import { ForbiddenError } from '@chalkline/domain/errors';
-import { canDeleteMessage } from '@chalkline/domain/permissions/messages';
+import {
+    assertCanDeleteMessage,
+    buildAttachment,
+    buildChatNotification,
+    describeAttachmentUploads,
+} from '@chalkline/domain/writes/chat';
 import { queueRecordEvent } from '../../realtime/events.js';
 import { listUnmutedMemberIds } from '../channels/queries.js';
 import { getActorChannel, getChannelAudience } from '../channels/service.js';
@@ -11,24 +15,9 @@ import { recordRemovals } from '../records/service.js';
 import * as queries from './queries.js';
 
 async function attachFile(transaction, actor, recordId, attachment) {
-    const [media] = await attachMedia(transaction, actor, {
-        collection: 'messages',
-        recordId,
-        storageKeys: [attachment.storageKey],
-        field: 'attachment',
-        imagesOnly: attachment.kind === 'photo',
-    });
-    return { durationS: null, ...attachment, ...media };
-}
-
-// The notification names the message and holds none of its text, so a deleted message leaves nothing behind.
-async function notifyMembers(transaction, actor, channel, messageId) {
-    await notifyUsers(transaction, actor, await listUnmutedMemberIds(transaction, channel), {
-        type: 'chat_message',
-        projectId: channel.projectId,
-        target: { collection: 'channels', id: channel.id },
-        params: { messageId },
-    });
+    const uploads = describeAttachmentUploads(attachment);
+    const [media] = await attachMedia(transaction, actor, { collection: 'messages', recordId }, uploads);
+    return buildAttachment(attachment, media);
 }
 
 export async function createMessage(transaction, actor, write) {
@@ -47,14 +36,13 @@ export async function createMessage(transaction, actor, write) {
         attachment: attachment && (await attachFile(transaction, actor, id, attachment)),
     });
     queueRecordEvent(transaction, getChannelAudience(channel), { type: 'message:new', collection: 'messages', id });
-    await notifyMembers(transaction, actor, channel, id);
+    const memberIds = await listUnmutedMemberIds(transaction, channel);
+    await notifyUsers(transaction, actor, buildChatNotification(channel, id, memberIds));
 }
 
 export async function deleteMessage(transaction, actor, write) {
     const message = await getVisibleRow(transaction, actor, queries.VISIBLE_MESSAGES_SQL, write.docId);
-    if (!canDeleteMessage(actor, message)) {
-        throw new ForbiddenError(`User ${actor.id} cannot delete message ${message.id}`);
-    }
+    assertCanDeleteMessage(actor, message);
     await queries.deleteMessage(transaction, message.id);
     await recordRemovals(transaction, 'messages', [{ id: message.id, projectId: message.projectId }]);
 }

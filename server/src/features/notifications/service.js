@@ -1,34 +1,26 @@
-import { notificationUpdateSchema } from '@chalkline/domain/notifications';
-import { parseInput } from '@chalkline/domain/validation';
+import { addressNotification, applyNotificationUpdate } from '@chalkline/domain/writes/notifications';
 import { queueNotifications } from '../../realtime/events.js';
-import { acceptLatestChanges } from '../outbox/lastWriteWins.js';
 import { getVisibleRow } from '../records/queries.js';
 import { recordRemovals } from '../records/service.js';
 import * as queries from './queries.js';
 
-/**
- * Stores and sends `{ type, projectId, target, params }` to each of `userIds` except the actor, who is null in a job.
- * `params` refers to people by id, so that no name outlives the deletion of its user.
- */
-export async function notifyUsers(transaction, actor, userIds, notification) {
-    const recipientIds = userIds.filter((userId) => userId !== actor?.id);
-    if (recipientIds.length === 0) {
+/** Stores and sends `{ userIds, type, projectId, target, params }`. `actor` is null in a job. */
+export async function notifyUsers(transaction, actor, values) {
+    const notification = addressNotification(actor, values);
+    const { userIds, projectId, target } = notification;
+    if (userIds.length === 0) {
         return;
     }
-    const params = { ...notification.params, actorId: actor?.id ?? null };
-    const { projectId, target } = notification;
-    await queries.insertNotifications(transaction, recipientIds, { ...notification, params });
+    await queries.insertNotifications(transaction, userIds, notification);
     queueNotifications(transaction, projectId ? { scope: 'project', projectId } : { scope: 'organization' }, target.id);
 }
 
 export async function updateNotification(transaction, actor, write) {
     const notification = await getVisibleRow(transaction, actor, queries.VISIBLE_NOTIFICATIONS_SQL, write.docId);
-    const changes = acceptLatestChanges(write, parseInput(notificationUpdateSchema, write.payload));
-    // A later message has renewed this notification since it was read offline.
-    if (notification.type === 'chat_message' && changes.readAt && changes.readAt < notification.createdAt) {
-        return;
+    const updatedNotification = applyNotificationUpdate(notification, write);
+    if (updatedNotification) {
+        await queries.saveNotification(transaction, updatedNotification);
     }
-    await queries.saveNotification(transaction, { ...notification, ...changes });
 }
 
 export async function removeProjectNotifications(transaction, projectId, userIds) {

@@ -1,7 +1,6 @@
-import { ForbiddenError } from '@chalkline/domain/errors';
-import { canManageOrganization } from '@chalkline/domain/permissions/users';
-import { organizationCreateSchema, organizationUpdateSchema } from '@chalkline/domain/users';
+import { organizationCreateSchema } from '@chalkline/domain/users';
 import { parseInput } from '@chalkline/domain/validation';
+import { parseOrganizationUpdate } from '@chalkline/domain/writes/users';
 import { runWriteTransaction } from '../../db/transactions.js';
 import { queueSyncHint } from '../../realtime/events.js';
 import { issueSignInCode } from '../users/service.js';
@@ -17,10 +16,7 @@ export async function createOrganization(context, input) {
 }
 
 export async function updateOrganization(transaction, actor, input) {
-    if (!canManageOrganization(actor)) {
-        throw new ForbiddenError(`User ${actor.id} cannot edit the organization`);
-    }
-    await queries.saveOrganization(transaction, parseInput(organizationUpdateSchema, input));
+    await queries.saveOrganization(transaction, parseOrganizationUpdate(actor, input));
     queueSyncHint(transaction, { scope: 'organization' });
     return queries.getOrganization(transaction);
 }

@@ -1,7 +1,12 @@
 import { randomUUID } from 'node:crypto';
-import { ConflictError, ForbiddenError } from '@chalkline/domain/errors';
-import { idSchema, parseInput, timestampSchema } from '@chalkline/domain/validation';
-import { z } from 'zod';
+import { parseInput } from '@chalkline/domain/validation';
+import {
+    addToHistory,
+    buildWrite,
+    createItemSchema,
+    createUnsupportedOperationError,
+    getRecordKey,
+} from '@chalkline/domain/writes/outbox';
 import { collections, findCollection } from '../../collections.js';
 import { toApiError } from '../../http/errorHandler.js';
 import { queueSyncHint } from '../../realtime/events.js';
@@ -9,18 +14,7 @@ import { getActor, writeAsActor } from '../auth/actor.js';
 import { getVisibleRecord, listVisibleRecordsById } from '../records/service.js';
 import * as queries from './queries.js';
 
-const itemSchema = z.object({
-    id: idSchema,
-    op: z.enum(['create', 'update', 'delete']),
-    collection: z.enum(collections.map(({ name }) => name)),
-    docId: idSchema,
-    payload: z.looseObject({}).nullish(),
-    updatedAt: timestampSchema.optional(),
-});
-
-function getRecordKey(collectionName, id) {
-    return `${collectionName}/${id}`;
-}
+const itemSchema = createItemSchema(collections.map(({ name }) => name));
 
 async function applyItem(transaction, actor, item, { history, receivedAt }) {
     if (history.appliedItemIds.includes(item.id)) {
@@ -32,25 +26,11 @@ async function applyItem(transaction, actor, item, { history, receivedAt }) {
             // An invisible record answers 404 to every operation.
             await getVisibleRecord(transaction, actor, findCollection(item.collection), item.docId);
         }
-        throw new ForbiddenError(`The collection ${item.collection} does not permit ${item.op}`);
+        throw createUnsupportedOperationError(item);
     }
-    const recordKey = getRecordKey(item.collection, item.docId);
-    if (item.op === 'create' && history.deletedRecordKeys.includes(recordKey)) {
-        throw new ConflictError('already_deleted');
-    }
-    const write = {
-        docId: item.docId,
-        payload: item.payload ?? {},
-        writtenAt: item.updatedAt && item.updatedAt < receivedAt ? item.updatedAt : receivedAt,
-        receivedAt,
-        fieldStamps: item.op === 'create' ? {} : { ...history.stampsByRecordKey[recordKey] },
-    };
+    const write = buildWrite(item, history, receivedAt);
     await queries.runInSavepoint(transaction, () => applyOperation(transaction, actor, write));
-    history.appliedItemIds.push(item.id);
-    history.stampsByRecordKey[recordKey] = write.fieldStamps;
-    if (item.op === 'delete') {
-        history.deletedRecordKeys.push(recordKey);
-    }
+    addToHistory(history, item, write);
 }
 
 async function loadRecords(transaction, actor, items) {

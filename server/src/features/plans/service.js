@@ -2,15 +2,13 @@ import { randomUUID } from 'node:crypto';
 import { rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { ConflictError, ForbiddenError } from '@chalkline/domain/errors';
-import { canManagePlans } from '@chalkline/domain/permissions/plans';
-import { planNameSchema, planUploadSchema } from '@chalkline/domain/plans';
+import { planUploadSchema } from '@chalkline/domain/plans';
 import { parseInput } from '@chalkline/domain/validation';
+import { applyPlanUpdate, assertCanManagePlans, assertPlanUnused } from '@chalkline/domain/writes/plans';
 import { queueSyncHint } from '../../realtime/events.js';
 import { getActorProject, readAsActor } from '../auth/actor.js';
 import { insertMediaReferences } from '../files/queries.js';
 import { writeWithMedia } from '../files/service.js';
-import { acceptLatestChanges } from '../outbox/lastWriteWins.js';
 import { getVisibleRow } from '../records/queries.js';
 import { recordRemovals } from '../records/service.js';
 import { renderPlanImage } from './planImage.js';
@@ -20,15 +18,9 @@ export function getPlanAudience({ projectId }) {
     return { scope: 'project', projectId };
 }
 
-function assertCanManagePlans(actor, projectId) {
-    if (!canManagePlans(actor, getActorProject(actor, projectId))) {
-        throw new ForbiddenError(`User ${actor.id} cannot manage the plans of project ${projectId}`);
-    }
-}
-
 async function getEditablePlan(transaction, actor, id) {
     const plan = await getVisibleRow(transaction, actor, queries.VISIBLE_PLANS_SQL, id);
-    assertCanManagePlans(actor, plan.projectId);
+    assertCanManagePlans(actor, getActorProject(actor, plan.projectId));
     return plan;
 }
 
@@ -44,11 +36,13 @@ async function withTemporaryFile(bytes, processFile) {
 
 /** Answers 401, 403 or 404 before an upload is received and rendered. */
 export function authorizePlanUpload(context, session, projectId) {
-    return readAsActor(context, session, (transaction, actor) => assertCanManagePlans(actor, projectId));
+    return readAsActor(context, session, (transaction, actor) =>
+        assertCanManagePlans(actor, getActorProject(actor, projectId)),
+    );
 }
 
 async function insertPlanWithMedia(transaction, actor, plan) {
-    assertCanManagePlans(actor, plan.projectId);
+    assertCanManagePlans(actor, getActorProject(actor, plan.projectId));
     await insertMediaReferences(transaction, actor.id, {
         collection: 'plans',
         recordId: plan.id,
@@ -70,16 +64,12 @@ export async function createPlan(context, session, { projectId, filePath, fields
 
 export async function updatePlan(transaction, actor, write) {
     const plan = await getEditablePlan(transaction, actor, write.docId);
-    const changes = acceptLatestChanges(write, parseInput(planNameSchema.partial(), write.payload));
-    await queries.savePlan(transaction, { ...plan, ...changes });
+    await queries.savePlan(transaction, applyPlanUpdate(plan, write));
 }
 
 export async function deletePlan(transaction, actor, write) {
     const { id, projectId } = await getEditablePlan(transaction, actor, write.docId);
-    const pinCount = await queries.countPins(transaction, { id, projectId });
-    if (pinCount > 0) {
-        throw new ConflictError('plan_has_pins', { pinCount });
-    }
+    assertPlanUnused(await queries.countPins(transaction, { id, projectId }));
     await queries.deletePlan(transaction, id);
     await recordRemovals(transaction, 'plans', [{ id, projectId }]);
 }

@@ -1,13 +1,11 @@
-import { ValidationError } from '@chalkline/domain/errors';
 import { applyReview } from '@chalkline/domain/reviews';
-import {
-    clearSignatures,
-    createAnswersSchema,
-    listPhotoKeys,
-    listSignatureKeys,
-    submissionCreateSchema,
-} from '@chalkline/domain/submissions';
+import { clearSignatures, listSignatureKeys, submissionCreateSchema } from '@chalkline/domain/submissions';
 import { parseInput } from '@chalkline/domain/validation';
+import {
+    buildSubmission,
+    buildSubmissionNotification,
+    describeSubmissionUploads,
+} from '@chalkline/domain/writes/forms';
 import { queueSyncHint } from '../../realtime/events.js';
 import { findActorProject, getActorProject } from '../auth/actor.js';
 import { attachMedia } from '../files/attachments.js';
@@ -22,47 +20,23 @@ export function getVisibleSubmission(transaction, actor, id) {
     return getVisibleRow(transaction, actor, queries.VISIBLE_SUBMISSIONS_SQL, id);
 }
 
-// A template that was changed or deactivated meanwhile still accepts a form that was filled in offline.
 export async function createSubmission(transaction, actor, write) {
     const input = parseInput(submissionCreateSchema, write.payload);
     const project = getActorProject(actor, input.projectId);
     const template = await getVisibleTemplate(transaction, actor, input.templateId);
     const fields = await findVersionFields(transaction, template.id, input.templateVersion);
-    if (!fields) {
-        throw new ValidationError({ templateVersion: 'out_of_range' });
-    }
-    const submission = {
-        ...input,
-        fields,
-        id: write.docId,
-        projectId: project.id,
-        userId: actor.id,
-        templateName: template.name,
-        values: parseInput(createAnswersSchema(fields), input.values),
-        submittedAt: write.writtenAt,
-    };
+    const submission = buildSubmission(actor, write, { input, template, fields });
 
-    await attachMedia(transaction, actor, {
-        collection: 'submissions',
-        recordId: submission.id,
-        storageKeys: [...listPhotoKeys(submission), ...listSignatureKeys(submission)],
-        field: 'values',
-        imagesOnly: true,
-    });
-    await queries.insertSubmission(transaction, submission);
+    const uploads = describeSubmissionUploads(submission);
+    await attachMedia(transaction, actor, { collection: 'submissions', recordId: submission.id }, uploads);
+    await queries.insertSubmission(transaction, { ...submission, projectId: project.id });
 }
 
 export async function reviewSubmission(transaction, actor, write) {
     const previous = await getVisibleSubmission(transaction, actor, write.docId);
     const submission = applyReview(actor, findActorProject(actor, previous.projectId), previous, write);
     await queries.saveReview(transaction, submission);
-    // Without a project, the notification also reaches a former member.
-    await notifyUsers(transaction, actor, [submission.userId], {
-        type: `submission_${submission.status}`,
-        projectId: null,
-        target: { collection: 'submissions', id: submission.id },
-        params: { title: submission.templateName },
-    });
+    await notifyUsers(transaction, actor, buildSubmissionNotification(submission));
 }
 
 export async function eraseSignatures(transaction, userId) {

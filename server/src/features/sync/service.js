@@ -1,3 +1,4 @@
+import { listGrantedProjectIds, needsReset } from '@chalkline/domain/sync';
 import { collections } from '../../collections.js';
 import { getOrganization } from '../organizations/queries.js';
 import { listChangedCollections, listChangedRows, VISIBLE_TOMBSTONES_SQL } from '../records/queries.js';
@@ -12,15 +13,9 @@ export const SOURCE_NAMES = sources.map(({ name }) => name);
 
 function createFirstPosition(actor, since) {
     const until = actor.organizationClock;
-    // A `since` beyond the clock comes from a database that was restored to an earlier state.
-    const isReset =
-        since !== undefined && (since > until || (actor.rightsChangedAt !== null && since < actor.rightsChangedAt));
+    const isReset = needsReset(actor, since);
     const needsRemovals = since !== undefined && !isReset;
     return { until, isReset, source: needsRemovals ? tombstones.name : collections[0].name, after: null };
-}
-
-function listGrantedProjectIds(actor, since) {
-    return actor.projects.filter(({ grantedAt }) => Date.parse(grantedAt) > Date.parse(since)).map(({ id }) => id);
 }
 
 // Most pulls follow a single write, so one query first rules out the sources without a change.

@@ -1,5 +1,3 @@
-import { ForbiddenError } from '@chalkline/domain/errors';
-import { canChangeTimeEntry } from '@chalkline/domain/permissions/time';
 import {
     applyTimeEntryUpdate,
     buildClockedEntry,
@@ -8,6 +6,7 @@ import {
     createOverlapError,
 } from '@chalkline/domain/timeEntries';
 import { parseInput } from '@chalkline/domain/validation';
+import { assertCanChangeTimeEntry } from '@chalkline/domain/writes/time';
 import { queueSyncHint } from '../../realtime/events.js';
 import { getVisibleProject } from '../projects/service.js';
 import { getVisibleRow } from '../records/queries.js';
@@ -19,9 +18,7 @@ export function getVisibleTimeEntry(transaction, actor, id) {
 
 export async function getOwnTimeEntry(transaction, actor, id) {
     const entry = await getVisibleTimeEntry(transaction, actor, id);
-    if (!canChangeTimeEntry(actor, entry)) {
-        throw new ForbiddenError(`User ${actor.id} cannot change time entry ${id}`);
-    }
+    assertCanChangeTimeEntry(actor, entry);
     return entry;
 }
 

@@ -1,15 +1,15 @@
 import { randomUUID } from 'node:crypto';
-import { hasFields } from '@chalkline/domain/changes';
-import { ConflictError, ForbiddenError, NotFoundError, ValidationError } from '@chalkline/domain/errors';
-import { canWithdrawTimeRequest } from '@chalkline/domain/permissions/time';
-import { applyReview, assertNotReviewed } from '@chalkline/domain/reviews';
-import { createOverlapError } from '@chalkline/domain/timeEntries';
+import { NotFoundError } from '@chalkline/domain/errors';
+import { applyReview } from '@chalkline/domain/reviews';
+import { buildProposedEntry, getPreviousTimes, parseTimeRequest } from '@chalkline/domain/timeRequests';
 import {
-    buildProposedEntry,
-    findTimeRangeErrors,
-    getPreviousTimes,
-    parseTimeRequest,
-} from '@chalkline/domain/timeRequests';
+    assertCanWithdraw,
+    buildDecisionNotification,
+    buildTimeRequest,
+    createApprovalOverlapError,
+    isOpenToFormerMembers,
+    needsProjectAccess,
+} from '@chalkline/domain/writes/time';
 import { findActorProject } from '../auth/actor.js';
 import { notifyUsers } from '../notifications/service.js';
 import { isFormerMember } from '../projects/queries.js';
@@ -24,43 +24,30 @@ import {
 import { getOwnTimeEntry, getVisibleTimeEntry } from '../timeEntries/service.js';
 import * as queries from './queries.js';
 
-async function assertProjectAccess(transaction, actor, { type, projectId }) {
-    if (projectId === null || findActorProject(actor, projectId)) {
+async function assertProjectAccess(transaction, actor, request) {
+    if (!needsProjectAccess(request) || findActorProject(actor, request.projectId)) {
         return;
     }
-    if (type !== 'missing' || !(await isFormerMember(transaction, projectId, actor.id))) {
+    if (!isOpenToFormerMembers(request) || !(await isFormerMember(transaction, request.projectId, actor.id))) {
         throw new NotFoundError();
     }
 }
 
 export async function createTimeRequest(transaction, actor, write) {
-    const request = {
-        ...parseTimeRequest(write.payload),
-        id: write.docId,
-        userId: actor.id,
-        createdAt: write.writtenAt,
-    };
-    const entry = request.type === 'correction' ? await getOwnTimeEntry(transaction, actor, request.entryId) : null;
-    const errors = findTimeRangeErrors(buildProposedEntry(request, entry), write.receivedAt);
-    if (hasFields(errors)) {
-        throw new ValidationError(errors);
-    }
-    if (entry) {
-        Object.assign(request, getPreviousTimes(entry), { projectId: entry.projectId });
-    } else {
-        await assertProjectAccess(transaction, actor, request);
-    }
+    const values = parseTimeRequest(write.payload);
+    const correctedEntry = values.entryId && (await getOwnTimeEntry(transaction, actor, values.entryId));
+    const request = buildTimeRequest(actor, write, { values, correctedEntry });
+    await assertProjectAccess(transaction, actor, request);
     await queries.insertTimeRequest(transaction, request);
 }
 
-// The overlapping entry can belong to a project that `actor` does not lead. Then the error does not name it.
 async function assertNoOverlap(transaction, actor, entry) {
     const overlappingEntry = await findOverlappingEntry(transaction, entry);
     if (overlappingEntry) {
         const [visibleEntry] = await listVisibleRowsById(transaction, actor, VISIBLE_TIME_ENTRIES_SQL, [
             overlappingEntry.id,
         ]);
-        throw visibleEntry ? createOverlapError(visibleEntry) : new ConflictError('overlap');
+        throw createApprovalOverlapError(visibleEntry);
     }
 }
 
@@ -87,17 +74,8 @@ function applyApproval(transaction, actor, request) {
 }
 
 async function notifyRequester(transaction, actor, request) {
-    // The days of one absence are decided together, and announced once.
-    if (request.groupId && (await queries.hasGroupDecision(transaction, request))) {
-        return;
-    }
-    // Without a project, the notification also reaches a former member.
-    await notifyUsers(transaction, actor, [request.userId], {
-        type: `time_request_${request.status}`,
-        projectId: null,
-        target: { collection: 'timeRequests', id: request.id },
-        params: { requestType: request.type, startsAt: request.proposedStart },
-    });
+    const hasGroupDecision = request.groupId !== null && (await queries.hasGroupDecision(transaction, request));
+    await notifyUsers(transaction, actor, buildDecisionNotification(request, hasGroupDecision));
 }
 
 export async function reviewTimeRequest(transaction, actor, write) {
@@ -110,10 +88,7 @@ export async function reviewTimeRequest(transaction, actor, write) {
 
 export async function withdrawTimeRequest(transaction, actor, write) {
     const request = await getVisibleRow(transaction, actor, queries.VISIBLE_TIME_REQUESTS_SQL, write.docId);
-    if (!canWithdrawTimeRequest(actor, request)) {
-        throw new ForbiddenError(`User ${actor.id} cannot withdraw time request ${request.id}`);
-    }
-    assertNotReviewed(request);
+    assertCanWithdraw(actor, request);
 
     const { id, userId, projectId } = request;
     await queries.deleteTimeRequest(transaction, id);
