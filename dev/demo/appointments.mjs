@@ -1,4 +1,3 @@
-import { applySingleWrite } from '@chalkline/server/src/features/outbox/service.js';
 import { addBusinessDays } from 'date-fns/addBusinessDays';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { parseISO } from 'date-fns/parseISO';
@@ -76,11 +75,8 @@ function getWorkdayTime([workdayOffset, time]) {
 
 async function markInvitationsRead(people) {
     for (const person of Object.values(people)) {
-        const { rows } = await person.context.pool.query(
-            `SELECT id FROM notifications WHERE user_id = $1 AND type = 'appointment_created'`,
-            [person.id],
-        );
-        for (const { id } of rows) {
+        const notifications = await person.listRecords('notifications');
+        for (const { id } of notifications.filter(({ type }) => type === 'appointment_created')) {
             await person.updateRecord('notifications', id, { readAt: new Date().toISOString() });
         }
     }
@@ -110,7 +106,7 @@ export async function seedAppointments({ people, projects }) {
         startsAt: getWorkdayTime([1, '11:00']),
         endsAt: getWorkdayTime([1, '12:00']),
     });
-    const { id: docId } = await createAppointment(CANCELLED_APPOINTMENT);
-    await applySingleWrite(tobias.context, tobias.session, { op: 'delete', collection: 'appointments', docId });
+    const cancelledAppointment = await createAppointment(CANCELLED_APPOINTMENT);
+    await tobias.deleteRecord('appointments', cancelledAppointment.id);
     await markInvitationsRead(people);
 }

@@ -74,9 +74,7 @@ async function sendMessage(sender, { channelId, text, attachment, sentAt }) {
         attachment: attachment && (await uploadAttachment(sender, attachment)),
     });
     // The server dates a message by its arrival.
-    const { pool } = sender.context;
-    await pool.query('UPDATE messages SET sent_at = $2 WHERE id = $1', [id, sentAt]);
-    await pool.query(`UPDATE notifications SET created_at = $2 WHERE params ->> 'messageId' = $1`, [id, sentAt]);
+    await sender.backdateMessage(id, sentAt);
 }
 
 async function seedThread(people, channel, { messages, unreadCount, mutedBy = [] }) {
@@ -98,7 +96,7 @@ async function seedThread(people, channel, { messages, unreadCount, mutedBy = []
 export async function seedChat({ people, projects }) {
     const { organization, ...projectThreads } = THREADS;
     const everyone = Object.values(people);
-    await seedThread(people, { id: people.petra.session.orgId, readers: everyone }, organization);
+    await seedThread(people, { id: people.petra.orgId, readers: everyone }, organization);
     for (const [name, thread] of Object.entries(projectThreads)) {
         const { id, memberIds } = projects[name];
         const members = everyone.filter((person) => memberIds.includes(person.id));

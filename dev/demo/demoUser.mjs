@@ -1,40 +1,30 @@
 import { randomUUID } from 'node:crypto';
 import { stat } from 'node:fs/promises';
-import path from 'node:path';
-import { writeAsActor } from '@chalkline/server/src/features/auth/actor.js';
-import { activateAccount } from '@chalkline/server/src/features/auth/service.js';
-import { saveUpload } from '@chalkline/server/src/features/files/service.js';
-import { createOrganization } from '@chalkline/server/src/features/organizations/service.js';
-import { applySingleWrite } from '@chalkline/server/src/features/outbox/service.js';
-import { createUser } from '@chalkline/server/src/features/users/service.js';
+import { fileURLToPath } from 'node:url';
 import { TIME_ZONE } from './demoTime.mjs';
 import { DEMO_PASSWORD } from './logins.mjs';
 
 export async function getDemoAsset(name) {
-    const assetPath = path.join(import.meta.dirname, 'assets', name);
+    const assetPath = fileURLToPath(new URL(`assets/${name}`, import.meta.url));
     return { path: assetPath, size: (await stat(assetPath)).size };
 }
 
-/** A user who acts through the server's real services. `updatedAt` dates a write in the past. */
-async function activateDemoUser(context, identifier, code) {
-    const { accessToken } = await activateAccount(
-        context,
-        { identifier, code, password: DEMO_PASSWORD, deviceName: 'Galaxy XCover 7' },
-        'seed',
-    );
-    const session = await context.accessTokens.verifyToken(accessToken);
-    const applyWrite = (write) => applySingleWrite(context, session, write);
+/** A user with the actions of `backend`. `updatedAt` dates a write in the past. */
+async function activateDemoUser(backend, identifier, code) {
+    const activation = { identifier, code, password: DEMO_PASSWORD, deviceName: 'Galaxy XCover 7' };
+    const { session, applyWrite, saveUpload, createUser, ...actions } = await backend.activateUser(activation);
     const createRecord = (collection, payload, updatedAt) =>
         applyWrite({ op: 'create', collection, docId: payload.clientId ?? randomUUID(), payload, updatedAt });
-    const uploadAsset = async (name) => saveUpload(context, session, await getDemoAsset(name));
+    const uploadAsset = async (name) => saveUpload(await getDemoAsset(name));
 
     return {
+        ...actions,
         id: session.userId,
-        context,
-        session,
+        orgId: session.orgId,
         createRecord,
         updateRecord: (collection, docId, payload, updatedAt) =>
             applyWrite({ op: 'update', collection, docId, payload, updatedAt }),
+        deleteRecord: (collection, docId) => applyWrite({ op: 'delete', collection, docId }),
         uploadAsset,
 
         async createPhoto(project, name, capturedAt, values) {
@@ -47,16 +37,14 @@ async function activateDemoUser(context, identifier, code) {
         },
 
         async createColleague(values) {
-            const { signInCode } = await writeAsActor(context, session, (transaction, actor) =>
-                createUser(transaction, actor, values),
-            );
-            return activateDemoUser(context, values.email ?? values.username, signInCode);
+            const { signInCode } = await createUser(values);
+            return activateDemoUser(backend, values.email ?? values.username, signInCode);
         },
     };
 }
 
 /** Creates an organization and returns its admin. */
-export async function createDemoOrganization(context, values) {
-    const { signInCode } = await createOrganization(context, { timeZone: TIME_ZONE, ...values });
-    return activateDemoUser(context, values.adminEmail, signInCode);
+export async function createDemoOrganization(backend, values) {
+    const { signInCode } = await backend.createOrganization({ timeZone: TIME_ZONE, ...values });
+    return activateDemoUser(backend, values.adminEmail, signInCode);
 }

@@ -3,8 +3,8 @@ import { getDemoTime } from './demoTime.mjs';
 import { createDemoOrganization } from './demoUser.mjs';
 import { LOGINS } from './logins.mjs';
 
-export async function seedOtherOrganizations(context) {
-    const sven = await createDemoOrganization(context, {
+export async function seedOtherOrganizations(backend) {
+    const sven = await createDemoOrganization(backend, {
         name: 'Südwerk Bau AG',
         adminName: 'Sven Maurer',
         adminEmail: LOGINS.otherAdmin.identifier,
@@ -16,7 +16,7 @@ export async function seedOtherOrganizations(context) {
     });
     await createDemoDefect(sven, project, 'exposed-rebar', getDemoTime(-2, '09:15'), { responsibleIds: [sven.id] });
 
-    await createDemoOrganization(context, {
+    await createDemoOrganization(backend, {
         name: 'Newco Construction',
         adminName: 'Alex Morgan',
         adminEmail: LOGINS.emptyAdmin.identifier,

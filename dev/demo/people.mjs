@@ -12,8 +12,8 @@ const COLLEAGUES = {
     finn: { displayName: 'Finn Petersen', username: LOGINS.newWorker.identifier, personnelNumber: '1042' },
 };
 
-export async function seedPeople(context) {
-    const petra = await createDemoOrganization(context, {
+export async function seedPeople(backend) {
+    const petra = await createDemoOrganization(backend, {
         name: 'Nordbau GmbH',
         adminName: 'Petra Hansen',
         adminEmail: LOGINS.admin.identifier,

@@ -1,4 +1,3 @@
-import { createPlan } from '@chalkline/server/src/features/plans/service.js';
 import { getDemoAsset } from './demoUser.mjs';
 
 // Positions on floor-plan.pdf by the location of a defect. Closed defects cannot be edited, so they get none.
@@ -13,9 +12,9 @@ const PIN_POSITIONS = {
     Mezzanine: { x: 0.467, y: 0.16 },
 };
 
-async function createDemoPlan({ context, session }, project, name, assetName) {
-    const { path: filePath } = await getDemoAsset(assetName);
-    return createPlan(context, session, { projectId: project.id, filePath, fields: { name } });
+async function createDemoPlan(lead, project, name, assetName) {
+    const [file, renderedFile] = await Promise.all([assetName, 'floor-plan.png'].map(getDemoAsset));
+    return lead.createPlan({ projectId: project.id, name, file, renderedFile });
 }
 
 export async function seedPlans({ people, projects: { hall, harbour }, defects }) {

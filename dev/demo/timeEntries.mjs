@@ -1,6 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { writeAsActor } from '@chalkline/server/src/features/auth/actor.js';
-import { createTimeEntry, updateTimeEntry } from '@chalkline/server/src/features/timeEntries/service.js';
 import { getDemoDate, getDemoTime } from './demoTime.mjs';
 
 const MINUTE_MS = 60_000;
@@ -64,27 +62,19 @@ function getCurrentShifts() {
 }
 
 // The Outbox would stamp `receivedAt` with the present time, which marks every past entry as recorded offline.
-async function saveShift(transaction, actor, project, { clockIn, clockOut, breaks, isOffline }) {
-    const docId = randomUUID();
+function listShiftWrites(project, { clockIn, clockOut, breaks, isOffline }) {
+    const entry = { collection: 'timeEntries', docId: randomUUID() };
     const position = { inLat: project.lat + 0.0003, inLng: project.lng + 0.0004, inAccuracyM: 12 };
-    await createTimeEntry(transaction, actor, {
-        docId,
-        payload: { projectId: project.id, clockIn, ...position },
-        receivedAt: isOffline ? clockOut : clockIn,
-    });
-    if (clockOut) {
-        await updateTimeEntry(transaction, actor, { docId, payload: { clockOut, breaks }, receivedAt: clockOut });
-    }
+    const payload = { projectId: project.id, clockIn, ...position };
+    const start = { ...entry, op: 'create', payload, receivedAt: isOffline ? clockOut : clockIn };
+    const end = { ...entry, op: 'update', payload: { clockOut, breaks }, receivedAt: clockOut };
+    return clockOut ? [start, end] : [start];
 }
 
 export async function seedTimeEntries({ people, projects }) {
     const currentShifts = getCurrentShifts();
     for (const [personIndex, name] of Object.keys(CREW).entries()) {
         const shifts = [...listPastShifts(CREW[name], personIndex), currentShifts[name]].filter(Boolean);
-        await writeAsActor(people[name].context, people[name].session, async (transaction, actor) => {
-            for (const shift of shifts) {
-                await saveShift(transaction, actor, projects[shift.project], shift);
-            }
-        });
+        await people[name].applyPastWrites(shifts.flatMap((shift) => listShiftWrites(projects[shift.project], shift)));
     }
 }

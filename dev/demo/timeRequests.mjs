@@ -8,12 +8,12 @@ function getRange(date, startTime, endTime) {
 }
 
 /** Lists the person's entries before today as `{ id, date }`, latest first. */
-async function listPastEntries({ id: userId, context }) {
-    const { rows } = await context.pool.query(
-        'SELECT id, clock_in FROM time_entries WHERE user_id = $1 AND clock_out < $2 ORDER BY clock_in DESC',
-        [userId, getDemoTime(-1, '20:00')],
-    );
-    return rows.map((row) => ({ id: row.id, date: getLocalDate(row.clock_in, TIME_ZONE) }));
+async function listPastEntries(person) {
+    const latestEnd = getDemoTime(-1, '20:00');
+    return (await person.listRecords('timeEntries'))
+        .filter(({ userId, clockOut }) => userId === person.id && clockOut !== null && clockOut < latestEnd)
+        .sort((first, second) => second.clockIn.localeCompare(first.clockIn))
+        .map(({ id, clockIn }) => ({ id, date: getLocalDate(clockIn, TIME_ZONE) }));
 }
 
 function requestCorrection(person, entry, times, reason) {
