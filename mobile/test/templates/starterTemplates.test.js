@@ -2,8 +2,10 @@ import { buildStarterTemplate, STARTER_IDS } from '@chalkline/domain/starterTemp
 import { templateCreateSchema } from '@chalkline/domain/templates';
 import de from '../../src/i18n/locales/de/templates.json';
 import en from '../../src/i18n/locales/en/templates.json';
+import es from '../../src/i18n/locales/es/templates.json';
+import pl from '../../src/i18n/locales/pl/templates.json';
 
-describe.each(Object.entries({ en, de }))('in the locale %s', (_locale, { starters }) => {
+describe.each(Object.entries({ en, de, pl, es }))('in the locale %s', (_locale, { starters }) => {
     test.each(STARTER_IDS)('the starter %s is a valid template', (starterId) => {
         const template = buildStarterTemplate(starterId, starters[starterId]);
 
