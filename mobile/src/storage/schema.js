@@ -1,9 +1,13 @@
+import { DEFECT_COUNT_STATEMENTS } from './migrations/defectCounts';
+import { MEDIA_STATE_STATEMENTS } from './migrations/mediaStates';
 import { APPOINTMENT_INDEXES } from './queries/appointments';
 import { DEFECT_FORM_INDEXES } from './queries/defectForm';
 import { DEFECT_INDEXES } from './queries/defects';
 import { FILE_ITEM_INDEXES } from './queries/fileItems';
+import { MEDIA_INDEXES } from './queries/media';
 import { MESSAGE_INDEXES } from './queries/messages';
 import { NOTIFICATION_INDEXES } from './queries/notifications';
+import { PLAN_INDEXES } from './queries/plans';
 import { SUBMISSION_INDEXES } from './queries/submissions';
 import { TIME_ENTRY_INDEXES } from './queries/timeEntries';
 import { TIME_REQUEST_INDEXES } from './queries/timeRequests';
@@ -41,6 +45,8 @@ const MIGRATIONS = [
             used_at INTEGER NOT NULL,
             PRIMARY KEY (storage_key, variant)
         )`,
+        ...DEFECT_COUNT_STATEMENTS,
+        ...MEDIA_STATE_STATEMENTS,
     ],
 ];
 
@@ -48,7 +54,9 @@ const MIGRATIONS = [
 const INDEXES = [
     ...DEFECT_INDEXES,
     ...DEFECT_FORM_INDEXES,
+    ...PLAN_INDEXES,
     ...FILE_ITEM_INDEXES,
+    ...MEDIA_INDEXES,
     ...APPOINTMENT_INDEXES,
     ...TIME_ENTRY_INDEXES,
     ...TIME_REQUEST_INDEXES,

@@ -1,8 +1,6 @@
 import { matchesDefectFilter } from '@chalkline/domain/defectFilters';
 import { DEFECT_STATUSES } from '@chalkline/domain/defects';
-import { DEFECT_COUNTERS } from './defectCounts';
-
-const SEARCH_WINDOW_FACTOR = 10;
+import { selectMatches } from './search';
 
 // Priority, then due date with undated defects last, then number with unsent defects last.
 const DEFECT_ORDER_SQL = `
@@ -19,7 +17,6 @@ export const DEFECT_INDEXES = [
      WHERE collection = 'defects' AND data ->> 'status' <> 'closed'`,
     `CREATE INDEX IF NOT EXISTS events_by_defect ON stored_records (collection, data ->> 'defectId', data ->> 'at')
      WHERE collection = 'defectEvents'`,
-    ...DEFECT_COUNTERS,
 ];
 
 // Everything of `matchesDefectFilter` except the search text. ?2 is the filter as JSON.
@@ -33,19 +30,13 @@ const FILTERED_DEFECTS_SQL = `
       AND (NOT ?2 ->> 'isOverdue' OR (data ->> 'status' <> 'closed' AND data ->> 'dueDate' < ?3))
     ORDER BY ${DEFECT_ORDER_SQL} LIMIT ?4`;
 
-// SQLite cannot ignore accents, so the search runs here, over a window that grows until the page is full.
-async function selectMatchingDefects(records, { projectIds, filter, today, limit }, windowSize = limit) {
-    const candidates = await records.selectRecords(FILTERED_DEFECTS_SQL, [
-        JSON.stringify(projectIds),
-        JSON.stringify(filter),
-        today,
-        windowSize,
-    ]);
-    const matches = candidates.filter((defect) => matchesDefectFilter(defect, filter, today));
-    if (matches.length >= limit || candidates.length < windowSize) {
-        return matches.slice(0, limit);
-    }
-    return selectMatchingDefects(records, { projectIds, filter, today, limit }, windowSize * SEARCH_WINDOW_FACTOR);
+function selectMatchingDefects(records, { projectIds, filter, today, limit }) {
+    const parameters = [JSON.stringify(projectIds), JSON.stringify(filter), today];
+    return selectMatches({
+        selectCandidates: (windowSize) => records.selectRecords(FILTERED_DEFECTS_SQL, [...parameters, windowSize]),
+        isMatch: (defect) => matchesDefectFilter(defect, filter, today),
+        limit,
+    });
 }
 
 /** Lists the first `limit` defects that match `filter`. Closed defects follow all others. */

@@ -1,7 +1,7 @@
 import { FILE_KINDS } from '@chalkline/domain/fileItems';
 import { matchesSearch } from '@chalkline/domain/search';
+import { selectMatches } from './search';
 
-const SEARCH_WINDOW_FACTOR = 10;
 const ADJACENT_PHOTO_COUNT = 100;
 
 export const FILE_ITEM_INDEXES = [
@@ -10,22 +10,18 @@ export const FILE_ITEM_INDEXES = [
      WHERE collection = 'fileItems'`,
 ];
 
-/**
- * Lists the newest `limit` files of `kind` (null for all) whose name or note matches `searchText`.
- * SQLite cannot ignore accents, so the search runs here, over a window that grows until the page is full.
- */
-export async function listFileItems(records, params, windowSize = params.limit) {
-    const { projectId, kind, searchText, limit } = params;
-    const candidates = await records.selectRecords(
-        `WHERE collection = 'fileItems' AND project_id = ? AND data ->> 'kind' IN (SELECT value FROM json_each(?))
-         ORDER BY data ->> 'createdAt' DESC, id DESC LIMIT ?`,
-        [projectId, JSON.stringify(kind ? [kind] : FILE_KINDS), windowSize],
-    );
-    const matches = candidates.filter(({ name, noteText }) => matchesSearch(searchText, [name, noteText]));
-    if (matches.length >= limit || candidates.length < windowSize) {
-        return matches.slice(0, limit);
-    }
-    return listFileItems(records, params, windowSize * SEARCH_WINDOW_FACTOR);
+const NEWEST_FILES_SQL = `
+    WHERE collection = 'fileItems' AND project_id = ? AND data ->> 'kind' IN (SELECT value FROM json_each(?))
+    ORDER BY data ->> 'createdAt' DESC, id DESC LIMIT ?`;
+
+/** Lists the newest `limit` files of `kind` (null for all) whose name or note matches `searchText`. */
+export function listFileItems(records, { projectId, kind, searchText, limit }) {
+    const parameters = [projectId, JSON.stringify(kind ? [kind] : FILE_KINDS)];
+    return selectMatches({
+        selectCandidates: (windowSize) => records.selectRecords(NEWEST_FILES_SQL, [...parameters, windowSize]),
+        isMatch: ({ name, noteText }) => matchesSearch(searchText, [name, noteText]),
+        limit,
+    });
 }
 
 /** Lists the project's photos before and after `createdAt`, newest first. */

@@ -1,3 +1,9 @@
+export const PLAN_INDEXES = [
+    `CREATE INDEX IF NOT EXISTS defects_by_plan
+     ON stored_records (collection, project_id, data ->> '$.pin.planId', data ->> 'createdAt', id)
+     WHERE collection = 'defects'`,
+];
+
 export async function listProjectPlans(records, { projectId }) {
     const plans = await records.selectRecords(`WHERE collection = 'plans' AND project_id = ?`, [projectId]);
     // SQLite would put "Level 10" before "Level 2".
