@@ -23,6 +23,9 @@ export function createAppProcess() {
         sockets,
 
         WebSocket: function createWebSocket(url) {
+            if (isKilled) {
+                return { close() {} };
+            }
             sockets.push(new WebSocket(url));
             return sockets.at(-1);
         },

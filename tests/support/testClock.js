@@ -1,6 +1,7 @@
-/** A device clock that follows real time plus `offsetMs`. Its timers fire only in `advance`. */
-export function createTestClock(offsetMs) {
+/** A device clock that follows real time plus an offset. Its timers fire only in `advance`. */
+export function createTestClock(initialOffsetMs) {
     const timers = new Set();
+    let offsetMs = initialOffsetMs;
     let elapsedMs = 0;
 
     return {
@@ -14,6 +15,11 @@ export function createTestClock(offsetMs) {
 
         clearTimeout: (timer) => timers.delete(timer),
         clearAllTimers: () => timers.clear(),
+
+        /** Changes the time of day, as a user can. Timers are unaffected. */
+        shiftTime(durationMs) {
+            offsetMs += durationMs;
+        },
 
         advance(durationMs) {
             elapsedMs += durationMs;

@@ -17,7 +17,7 @@ export function createTestNetwork(deviceState) {
             if (!deviceState.getState().isOnline) {
                 throw new Error('The phone is offline');
             }
-            const send = () => sendOverHttp({ ...config, proxy: false });
+            const send = () => sendOverHttp({ ...config, proxy: false, maxRedirects: 0 });
             return network.interceptor ? network.interceptor({ route, config, send }) : send();
         },
     };

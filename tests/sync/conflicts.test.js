@@ -66,6 +66,14 @@ describe('a refused create', () => {
         expect(await listServerFileNames(lead)).toContain('Unrelated');
     });
 
+    test('takes a later comment into its change', async () => {
+        const { phone, defect } = await createRefusedDefect();
+
+        await saveDefectProgress(phone, defect.id, { comment: buildComment('Still there') });
+
+        expect(listErrorCodes(phone)).toEqual(['invalid_values']);
+    });
+
     test('does not hold back later defects', async () => {
         const { phone, project } = await createRefusedDefect();
 
@@ -216,5 +224,16 @@ describe('concurrent edits', () => {
         await reconnectPhone(phone);
 
         expect(await lead.getJson(`/defects/${defect.id}`)).toMatchObject({ title: 'Second' });
+    });
+
+    test('an edit replaces the synced value that its user saw, although the clock was set back offline', async () => {
+        const { phone, defect, lead } = await createSyncedDefect();
+        phone.setOnline(false);
+        phone.clock.shiftTime(-HOUR_MS);
+        await saveUpdate(phone, 'defects', defect.id, { title: 'Edited' });
+
+        await reconnectPhone(phone);
+
+        expect(await lead.getJson(`/defects/${defect.id}`)).toMatchObject({ title: 'Edited' });
     });
 });

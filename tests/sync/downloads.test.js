@@ -84,6 +84,21 @@ test('does not repeat a download that answered 404', async () => {
     expect(phone.disk.size).toBe(0);
 });
 
+test('repeats a download that answered 404 while its user was out of the project', async () => {
+    const { phone, photo, route, admin, worker, project } = await createSiteWithNewPhoto();
+    interceptRoute(phone, route, async ({ send }) => {
+        await admin.updateRecord('projects', project.id, { removeMemberIds: [worker.id] });
+        return send();
+    });
+    await phone.syncNow();
+    phone.network.interceptor = null;
+    await admin.updateRecord('projects', project.id, { addMemberIds: [worker.id] });
+
+    await phone.syncNow();
+
+    expect(await isCached(phone, photo, 'thumbnail')).toBe(true);
+});
+
 test('shares one download between concurrent readers', async () => {
     const { phone, photo, route } = await createSiteWithNewPhoto();
 

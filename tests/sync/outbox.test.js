@@ -42,6 +42,18 @@ test('queues one item when Save is tapped twice', async () => {
     expect(listItems(phone)).toHaveLength(1);
 });
 
+test('does not rebuild earlier unsent changes on a save', async () => {
+    const { phone, project } = await createSiteWithPhone();
+    phone.setOnline(false);
+    await saveNote(phone, project);
+    const [firstChange] = phone.listUnsentChanges();
+
+    await saveNote(phone, project);
+
+    expect(phone.listUnsentChanges()).toHaveLength(2);
+    expect(phone.listUnsentChanges()[0]).toBe(firstChange);
+});
+
 test('cuts 500 items into batches by size, and delivers all but an invalid and a forbidden one', async () => {
     const { phone, project, lead } = await createSiteWithPhone();
     const writes = Array.from({ length: 500 }, (_, index) =>

@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+import { saveClockIn, saveClockOut } from '@chalkline/mobile/src/hooks/clockWrites';
 import { buildNotePayload, createDefect, createSite, createUser } from '@chalkline/server/test/support/fixtures';
 import { waitUntil } from '@chalkline/server/test/support/waitUntil';
 import { WebSocket } from 'ws';
@@ -144,6 +146,28 @@ describe('removal from a project', () => {
             noteText: 'Valve closed',
             syncState: 'failed',
         });
+    });
+
+    test('leaves a clocked-in worker with an unsent note and an open socket only their own work', async () => {
+        const { phone, admin, lead, worker, project } = await createSiteWithOpenSocket();
+        const workspace = phone.getWorkspace();
+        await createDefect(lead, project);
+        await saveClockIn(workspace, { id: randomUUID(), project, clockIn: workspace.serverClock.getTimestamp() });
+        await phone.syncNow();
+        interceptRoute(phone, 'POST /outbox', dropRequest);
+        await saveNote(phone, project, { noteText: 'Valve closed' });
+
+        await admin.updateRecord('projects', project.id, { removeMemberIds: [worker.id] });
+        await waitUntil(() => phone.disk.size === 0);
+        phone.network.interceptor = null;
+        await saveClockOut(workspace);
+        await phone.waitUntilIdle();
+
+        expect(await listRecords(phone, 'projects')).toEqual([]);
+        expect(await listRecords(phone, 'fileItems')).toMatchObject([
+            { noteText: 'Valve closed', syncState: 'failed' },
+        ]);
+        expect(await lead.listRecords('/time-entries')).toMatchObject([{ clockOut: expect.any(String) }]);
     });
 });
 

@@ -4,7 +4,8 @@ import { listEvictableMedia, listMissingOfflineMedia } from './queries/media';
 import { getLocalFileName, isLocalKey, sanitizeExtension } from './unsentMedia';
 
 const MAX_OPTIONAL_BYTES = 500 * 1024 ** 2;
-const VARIANTS_BY_SIZE = ['thumbnail', 'preview', 'original'];
+// 'upload' is the original that this phone sent. It has a row of its own, because a download can run beside it.
+const VARIANTS_BY_SIZE = ['thumbnail', 'preview', 'original', 'upload'];
 
 export function getCacheDirectory(userId) {
     return `users/${userId}/cache`;
@@ -12,7 +13,7 @@ export function getCacheDirectory(userId) {
 
 /** Copies of the server's media. Thumbnails and plans always stay; other files stay within MAX_OPTIONAL_BYTES. */
 export function createMediaCache({ files, clock }, { userId, database, transfers, unsentMedia }) {
-    const pendingDownloads = new Map();
+    const pendingFiles = new Map();
 
     function getCachePath({ storageKey, variant, extension = 'jpg' }) {
         return `${getCacheDirectory(userId)}/${storageKey}.${variant}.${sanitizeExtension(extension)}`;
@@ -27,27 +28,35 @@ export function createMediaCache({ files, clock }, { userId, database, transfers
         return (await files.getSize(path)) !== null;
     }
 
-    async function registerFile({ storageKey, variant }, path) {
-        const values = [storageKey, variant, path, await files.getSize(path), clock.now()];
-        await database.runBatch([['INSERT OR REPLACE INTO cached_media VALUES (?, ?, ?, ?, ?)', values]]);
+    // A file has a row before it exists, so a crash leaves no file that eviction cannot find.
+    async function writeRegisteredFile({ storageKey, variant }, path, writeFile) {
+        const insertSql = 'INSERT OR REPLACE INTO cached_media VALUES (?, ?, ?, ?, ?)';
+        const incompleteKey = [storageKey, `incomplete ${variant}`];
+        await database.runBatch([[insertSql, [...incompleteKey, path, 0, clock.now()]]]);
+        await writeFile();
+        await database.runBatch([
+            ['DELETE FROM cached_media WHERE storage_key = ? AND variant = ?', incompleteKey],
+            [insertSql, [storageKey, variant, path, await files.getSize(path), clock.now()]],
+        ]);
         return path;
     }
 
-    function startDownload(media, path) {
-        const progress = createEmitter();
-        const promise = downloadMedia(transfers, { ...media, path, onProgress: progress.emit })
-            .then(() => registerFile(media, path))
-            .finally(() => pendingDownloads.delete(path));
-        return { promise, progress };
+    /** Calls `writeFile(onProgress)` unless `path` is already being written. Returns `{ promise, progress }`. */
+    function addFile(media, path, writeFile) {
+        if (!pendingFiles.has(path)) {
+            const progress = createEmitter();
+            const promise = writeRegisteredFile(media, path, () => writeFile(progress.emit));
+            pendingFiles.set(path, { promise: promise.finally(() => pendingFiles.delete(path)), progress });
+        }
+        return pendingFiles.get(path);
     }
 
     /** Concurrent calls for one file share its download and its progress. */
     function downloadFile(media) {
         const path = getCachePath(media);
-        if (!pendingDownloads.has(path)) {
-            pendingDownloads.set(path, startDownload(media, path));
-        }
-        const { promise, progress } = pendingDownloads.get(path);
+        const { promise, progress } = addFile(media, path, (onProgress) =>
+            downloadMedia(transfers, { ...media, path, onProgress }),
+        );
         if (media.onProgress) {
             progress.subscribe(media.onProgress);
         }
@@ -82,18 +91,24 @@ export function createMediaCache({ files, clock }, { userId, database, transfers
 
     /** Moves a file whose record has reached the server into the cache, which saves its download. */
     async function adoptUpload(localKey, storageKey) {
-        if (await hasFile(unsentMedia.getPath(localKey))) {
-            await files.moveFile(unsentMedia.getPath(localKey), getAdoptedPath(localKey));
-            await registerFile({ storageKey, variant: 'original' }, getAdoptedPath(localKey));
+        const unsentPath = unsentMedia.getPath(localKey);
+        const path = getAdoptedPath(localKey);
+        if (await hasFile(unsentPath)) {
+            await addFile({ storageKey, variant: 'upload' }, path, () => files.moveFile(unsentPath, path)).promise;
         }
     }
 
     async function evictFiles() {
         const paths = (await listEvictableMedia(database, MAX_OPTIONAL_BYTES)).map(({ path }) => path);
+        if (paths.length === 0) {
+            return;
+        }
+        // A file that is still being written would otherwise appear after its deletion.
+        await Promise.allSettled(paths.map((path) => pendingFiles.get(path)?.promise));
+        await Promise.all(paths.map(files.deleteFile));
         await database.runBatch([
             ['DELETE FROM cached_media WHERE path IN (SELECT value FROM json_each(?))', [JSON.stringify(paths)]],
         ]);
-        await Promise.all(paths.map(files.deleteFile));
     }
 
     return {

@@ -17,7 +17,7 @@ function describeError({ code = 'unknown', details }) {
  */
 export async function openOutbox({ keyValueStorage, createId }, { userId, records, serverClock }) {
     const storage = await openOutboxStorage(keyValueStorage, userId);
-    const { listItems, listItemsByDocId, findItem } = storage;
+    const { listItems, iterateItems, iterateUploads, listItemsByDocId, listItemsByState, findItem } = storage;
     const changes = createEmitter();
     const runExclusively = pLimit(1);
 
@@ -30,7 +30,7 @@ export async function openOutbox({ keyValueStorage, createId }, { userId, record
         return FAILED_STATES.includes(item.state) ? item : listDependencies(item).map(findFailedItem).find(Boolean);
     }
 
-    async function publishChanges(changedItems, options) {
+    async function publishChanges(changedItems, { replaceAll, isAppend } = {}) {
         const states = changedItems
             .filter((item) => item.collection && item.op !== 'upload')
             .map((item) => {
@@ -39,8 +39,15 @@ export async function openOutbox({ keyValueStorage, createId }, { userId, record
                 );
                 return buildPendingState(item, recordItems, findFailedItem);
             });
-        await records.savePendingStates(states, options);
-        changes.emit();
+        await records.savePendingStates(states, { replaceAll });
+        changes.emit({ appendedItems: isAppend ? changedItems : null });
+    }
+
+    async function saveChangedItems(items) {
+        if (items.length > 0) {
+            await storage.saveItems(items);
+            await publishChanges(includeDependents(listItems(), items));
+        }
     }
 
     function updateItems(items, getChanges) {
@@ -49,27 +56,35 @@ export async function openOutbox({ keyValueStorage, createId }, { userId, record
             const currentItems = items
                 .map(({ id }) => findItem(id))
                 .filter((item) => item && item.state !== 'unreadable');
-            if (currentItems.length > 0) {
-                await storage.saveItems(currentItems.map((item) => ({ ...item, ...getChanges(item) })));
-                await publishChanges(includeDependents(listItems(), currentItems));
-            }
+            await saveChangedItems(currentItems.map((item) => ({ ...item, ...getChanges(item) })));
         });
     }
 
     // Without this, an edit would wait forever behind the refused create that it corrects.
-    async function requeueCorrectedCreates(items) {
+    function listCorrectedCreates(items) {
         const creates = items.map((item) => buildCorrectedCreate(item, listDependencies(item))).filter(Boolean);
-        await storage.saveItems(creates.map((create) => ({ ...create, ...REQUEUED_FIELDS })));
-        return creates;
+        return creates.map((create) => ({ ...create, ...REQUEUED_FIELDS }));
+    }
+
+    // The server keeps the latest write of each field. An edit must replace the value that its user saw, even if
+    // the device clock has been set back since the last pull.
+    async function getWriteTime(writes) {
+        const changeTimes = await Promise.all(
+            writes
+                .filter(({ op }) => op === 'update')
+                .map(({ collection, docId }) => records.getChangeTime(collection, docId)),
+        );
+        return changeTimes.reduce((latest, time) => Math.max(latest, time), serverClock.now());
     }
 
     function enqueueWrites(writes) {
         return runExclusively(async () => {
-            const items = buildItems(writes, { createId, listItemsByDocId, time: serverClock.now() });
+            const items = buildItems(writes, { createId, listItemsByDocId, time: await getWriteTime(writes) });
             try {
-                await storage.appendItems(items);
-                const creates = await requeueCorrectedCreates(items);
-                await publishChanges(includeDependents(listItems(), [...creates, ...items]));
+                const appendedItems = await storage.appendItems(items);
+                const creates = listCorrectedCreates(items);
+                await saveChangedItems(creates);
+                await publishChanges(appendedItems, { isAppend: creates.length === 0 });
             } catch (error) {
                 // An action is queued whole or not at all, and a failed multiSet on iOS keeps some of its keys.
                 await storage.removeItems(items);
@@ -96,6 +111,9 @@ export async function openOutbox({ keyValueStorage, createId }, { userId, record
 
     return {
         listItems,
+        iterateItems,
+        iterateUploads,
+        listItemsByState,
         listDependencies,
         findFailedItem,
         enqueueWrites,
@@ -111,6 +129,7 @@ export async function openOutbox({ keyValueStorage, createId }, { userId, record
                 attempts: attempts + 1,
                 lastError: describeError(error),
             })),
+        /** The listener receives `{ appendedItems }`: the items of a save that changed no others, or else null. */
         subscribe: changes.subscribe,
     };
 }

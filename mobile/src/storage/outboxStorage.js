@@ -37,16 +37,31 @@ function parseItem(id, text) {
     }
 }
 
+/** Groups items by `field`. Each group keeps the order in which its items joined it. */
+function createIndex(field) {
+    const groups = new Map();
+    return {
+        iterateItems: (value) => groups.get(value)?.values() ?? [],
+        setItem: (item) => groups.set(item[field], (groups.get(item[field]) ?? new Map()).set(item.id, item)),
+        deleteItem: (item) => groups.get(item[field])?.delete(item.id),
+    };
+}
+
 /** One user's Outbox items: one AsyncStorage key each, mirrored in memory only after the write has succeeded. */
 export async function openOutboxStorage(keyValueStorage, userId) {
     const keyPrefix = `outbox/${userId}/`;
     const itemsById = new Map();
-    const idsByDocId = new Map();
+    const docIdIndex = createIndex('docId');
+    const opIndex = createIndex('op');
+    const stateIndex = createIndex('state');
+    const indexes = [docIdIndex, opIndex, stateIndex];
     let lastOrder = 0;
 
     function indexItem(item) {
+        // The state is the only indexed field that changes.
+        stateIndex.deleteItem(itemsById.get(item.id) ?? item);
         itemsById.set(item.id, item);
-        idsByDocId.set(item.docId, (idsByDocId.get(item.docId) ?? new Set()).add(item.id));
+        indexes.forEach((index) => index.setItem(item));
         lastOrder = Math.max(lastOrder, item.order);
     }
 
@@ -57,24 +72,25 @@ export async function openOutboxStorage(keyValueStorage, userId) {
         }
     }
 
-    function appendItems(items) {
-        return saveItems(
-            items.map((item, index) => ({
-                ...item,
-                schemaVersion: SCHEMA_VERSION,
-                userId,
-                order: lastOrder + index + 1,
-            })),
-        );
+    /** Returns the items as they are stored. */
+    async function appendItems(items) {
+        const appendedItems = items.map((item, index) => ({
+            ...item,
+            schemaVersion: SCHEMA_VERSION,
+            userId,
+            order: lastOrder + index + 1,
+        }));
+        await saveItems(appendedItems);
+        return appendedItems;
     }
 
     async function removeItems(items) {
         if (items.length > 0) {
             await keyValueStorage.multiRemove(items.map((item) => keyPrefix + item.id));
         }
-        for (const item of items) {
+        for (const item of items.map(({ id }) => itemsById.get(id)).filter(Boolean)) {
             itemsById.delete(item.id);
-            idsByDocId.get(item.docId)?.delete(item.id);
+            indexes.forEach((index) => index.deleteItem(item));
         }
     }
 
@@ -87,7 +103,10 @@ export async function openOutboxStorage(keyValueStorage, userId) {
     return {
         /** Lists items in the order in which they were queued. */
         listItems: () => [...itemsById.values()],
-        listItemsByDocId: (docId) => [...(idsByDocId.get(docId) ?? [])].map((id) => itemsById.get(id)),
+        iterateItems: () => itemsById.values(),
+        iterateUploads: () => opIndex.iterateItems('upload'),
+        listItemsByDocId: (docId) => [...docIdIndex.iterateItems(docId)],
+        listItemsByState: (state) => [...stateIndex.iterateItems(state)],
         findItem: (id) => itemsById.get(id),
         appendItems,
         saveItems,

@@ -41,6 +41,7 @@ function advancePullState(state, page) {
  */
 export async function openRecordStore(database, userId) {
     const changes = createEmitter();
+    const syncedChanges = createEmitter();
     let pullState = (await getSetting('pullState')) ?? INITIAL_PULL_STATE;
 
     async function getSetting(name) {
@@ -69,9 +70,23 @@ export async function openRecordStore(database, userId) {
         return record ?? null;
     }
 
+    /** Returns the `updatedAt` of the synced record in epoch milliseconds, or 0 without one. */
+    async function getChangeTime(collection, id) {
+        const [row] = await database.query(
+            `SELECT server_data ->> 'updatedAt' AS updated_at FROM stored_records WHERE collection = ? AND id = ?`,
+            [collection, id],
+        );
+        return row?.updated_at ? Date.parse(row.updated_at) : 0;
+    }
+
     async function commitWithPullState(batch, nextState) {
         await database.runBatch([...batch, statements.buildSettingStatement('pullState', nextState)]);
         pullState = nextState;
+    }
+
+    function publishPulledChanges(collections) {
+        changes.emit(collections);
+        syncedChanges.emit(collections);
     }
 
     /** Stores a page of `/sync` and its cursor in one transaction. */
@@ -86,15 +101,15 @@ export async function openRecordStore(database, userId) {
             ...changed.map(([collection, records]) =>
                 statements.buildSaveStatement(collection, records, nextState.generation),
             ),
-            statements.buildDropProjectsStatement(droppedProjectIds, userId),
+            ...(droppedProjectIds.length > 0 ? [statements.buildDropProjectsStatement(droppedProjectIds, userId)] : []),
             ...(endsFullPull ? [statements.buildSweepStatement(nextState.generation)] : []),
         ];
         await commitWithPullState(batch, nextState);
 
         if (endsFullPull || droppedProjectIds.length > 0) {
-            changes.emit(ALL_COLLECTIONS);
+            publishPulledChanges(ALL_COLLECTIONS);
         } else if (removed.length + changed.length > 0) {
-            changes.emit([...removed, ...changed].map(([collection]) => collection));
+            publishPulledChanges([...removed, ...changed].map(([collection]) => collection));
         }
     }
 
@@ -111,6 +126,7 @@ export async function openRecordStore(database, userId) {
         );
         const projectIds = [...new Set([...pullState.projectIds, ...resultProjectIds.filter(Boolean)])];
         await commitWithPullState(batch, { ...pullState, projectIds });
+        syncedChanges.emit(results.map(({ collection }) => collection));
     }
 
     async function savePendingStates(states, { replaceAll = false } = {}) {
@@ -124,6 +140,7 @@ export async function openRecordStore(database, userId) {
         selectRows: database.query,
         listRecordsById,
         findRecord,
+        getChangeTime,
         getSetting,
         saveSetting: (name, value) => database.runBatch([statements.buildSettingStatement(name, value)]),
         getPullState: () => pullState,
@@ -133,6 +150,8 @@ export async function openRecordStore(database, userId) {
         savePendingStates,
         /** The listener receives the names of the changed collections, or ALL_COLLECTIONS. */
         subscribe: changes.subscribe,
+        /** Like `subscribe`, but only for what the server has sent. */
+        subscribeToSyncedChanges: syncedChanges.subscribe,
     };
 }
 

@@ -27,7 +27,7 @@ export function selectBatch(outbox, deferredIds) {
     const blockedOrderKeys = new Set();
     let batchBytes = 0;
 
-    for (const item of outbox.listItems()) {
+    for (const item of outbox.iterateItems()) {
         const failedItem = outbox.findFailedItem(item);
         // An exhausted item is requeued on the next contact, so it keeps its position in the order.
         if (item.op === 'upload' || (failedItem && failedItem.state !== 'exhausted')) {

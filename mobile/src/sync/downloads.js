@@ -6,11 +6,10 @@ const CONCURRENCY = 4;
 const MAX_CONSECUTIVE_FAILURES = 8;
 
 /**
- * Evicts what the phone must not keep, and downloads the thumbnails and plans that it lacks.
+ * Downloads the thumbnails and plans that the phone lacks.
  * Storage keys that the server refuses are added to `refusedKeys` and not requested again.
  */
-export async function refreshOfflineMedia({ mediaCache }, refusedKeys) {
-    await mediaCache.evictFiles();
+export async function downloadOfflineMedia({ mediaCache }, refusedKeys) {
     let failureCount = 0;
     let lastError = null;
 

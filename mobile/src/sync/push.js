@@ -4,7 +4,7 @@ import { isReadMark } from '../storage/outboxItems';
 import { MAX_ITEM_BYTES, selectBatch } from './batches';
 import { sendOverSocket } from './socketDelivery';
 
-async function acknowledgeItems({ records, outbox, mediaCache }, answers) {
+async function acknowledgeItems({ records, outbox, mediaCache, onUploadAdopted }, answers) {
     if (answers.length === 0) {
         return;
     }
@@ -14,6 +14,7 @@ async function acknowledgeItems({ records, outbox, mediaCache }, answers) {
     );
     for (const upload of await outbox.removeItems(answers.map(({ item }) => item))) {
         await mediaCache.adoptUpload(upload.docId, upload.storageKey);
+        onUploadAdopted();
     }
 }
 

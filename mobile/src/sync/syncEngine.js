@@ -2,11 +2,11 @@ import { isRequestError } from '../api/errors';
 import { createSocket } from '../api/socket';
 import { MEDIA_COLLECTIONS } from '../storage/queries/media';
 import { touchesCollections } from '../storage/recordStore';
-import { refreshOfflineMedia } from './downloads';
+import { downloadOfflineMedia } from './downloads';
 import { pullChanges } from './pull';
 import { pushItems } from './push';
 import { createRetryLoop } from './retryLoop';
-import { listUnsentChanges } from './unsentChanges';
+import { updateUnsentChanges } from './unsentChanges';
 import { uploadFiles } from './uploads';
 
 const SESSION_ENDED_CLOSE_CODE = 4401;
@@ -18,11 +18,11 @@ const POLL_INTERVAL_MS = 300_000;
  * records (post, then pull; the two never overlap), uploads and downloads.
  */
 export function createSyncEngine(services, context) {
-    const { client, outbox, records, syncStore, onPulled } = context;
+    const { client, outbox, records, mediaCache, syncStore, onPulled } = context;
     const loopOptions = { clock: services.clock, onError: reportUnexpectedError };
     const recordLoop = createRetryLoop(exchangeRecords, loopOptions);
     const uploadLoop = createRetryLoop(sendFiles, loopOptions);
-    const downloadLoop = createRetryLoop(fetchFiles, loopOptions);
+    const downloadLoop = createRetryLoop(refreshMediaCache, loopOptions);
     const loops = [recordLoop, uploadLoop, downloadLoop];
     // Other users' records always arrive through a pull that the socket triggers, so a gap in it loses nothing.
     const socket = createSocket(services, client, {
@@ -30,12 +30,13 @@ export function createSyncEngine(services, context) {
         onFrame: (frame) => announcesChange(frame) && recordLoop.run(),
         onClose: (code) => code === SESSION_ENDED_CLOSE_CODE && recordLoop.run(),
     });
-    const refusedStorageKeys = new Set();
+    const pushContext = { ...context, socket, onUploadAdopted: downloadLoop.run };
+    let refusedStorageKeys = new Set();
     let forcedRunCount = 0;
     let pollTimer;
     const subscriptions = [
         outbox.subscribe(publishUnsentChanges),
-        records.subscribe((changed) => touchesCollections(changed, MEDIA_COLLECTIONS) && downloadLoop.run()),
+        records.subscribeToSyncedChanges(handleSyncedChanges),
     ];
 
     // A busy server delays its hints, which the chat on screen must not wait for.
@@ -45,14 +46,25 @@ export function createSyncEngine(services, context) {
         );
     }
 
+    function handleSyncedChanges(changedCollections) {
+        // A user who lost and regained a project can download its files again.
+        if (touchesCollections(changedCollections, ['projects'])) {
+            refusedStorageKeys = new Set();
+        }
+        if (touchesCollections(changedCollections, MEDIA_COLLECTIONS)) {
+            downloadLoop.run();
+        }
+    }
+
     function reportUnexpectedError(error) {
         if (!isRequestError(error)) {
             services.crashReporter.reportError(error);
         }
     }
 
-    function publishUnsentChanges() {
-        syncStore.setState({ unsentChanges: listUnsentChanges(outbox) });
+    function publishUnsentChanges({ appendedItems } = {}) {
+        const { unsentChanges } = syncStore.getState();
+        syncStore.setState({ unsentChanges: updateUnsentChanges(outbox, unsentChanges, appendedItems) });
     }
 
     function shouldTryNetwork() {
@@ -81,14 +93,12 @@ export function createSyncEngine(services, context) {
         if (!shouldTryNetwork()) {
             return;
         }
-        const exhaustedItems = outbox.listItems().filter((item) => item.state === 'exhausted');
+        const exhaustedItems = outbox.listItemsByState('exhausted');
         const wasFailing = syncStore.getState().lastError !== null;
         syncStore.setState({ isSyncing: true });
         try {
             // A write that keeps failing must not stop the phone from receiving.
-            const pushError = await pushItems({ ...context, socket }, createAttemptCheck(isDue)).catch(
-                (error) => error,
-            );
+            const pushError = await pushItems(pushContext, createAttemptCheck(isDue)).catch((error) => error);
             await pullChanges(context);
             await onPulled();
             syncStore.setState({ lastSyncAt: records.getPullState().completedAt, lastError: null });
@@ -116,9 +126,10 @@ export function createSyncEngine(services, context) {
         }
     }
 
-    async function fetchFiles() {
+    async function refreshMediaCache() {
+        await mediaCache.evictFiles();
         if (shouldTryNetwork()) {
-            await refreshOfflineMedia(context, refusedStorageKeys);
+            await downloadOfflineMedia(context, refusedStorageKeys);
         }
     }
 

@@ -10,11 +10,11 @@ function buildChange(outbox, id, items) {
 }
 
 /**
- * Groups the Outbox into `{ id, items, mainItem, error }`, one per user action: a defect with its photos is one change.
- * Items that need a failed item belong to its change.
+ * Groups `queuedItems` into `{ id, items, mainItem, error }`, one per user action: a defect with its photos is one
+ * change. Items that need a failed item belong to its change.
  */
-export function listUnsentChanges(outbox) {
-    const groups = groupItemsBy(outbox.listItems(), (item) => {
+function groupChanges(outbox, queuedItems) {
+    const groups = groupItemsBy(queuedItems, (item) => {
         const failedItem = outbox.findFailedItem(item);
         return failedItem ? `failed/${failedItem.groupId}` : `waiting/${item.groupId}`;
     });
@@ -22,4 +22,11 @@ export function listUnsentChanges(outbox) {
         .filter(([, items]) => items.some((item) => item.state !== 'uploaded'))
         .map(([id, items]) => buildChange(outbox, id, items))
         .filter((change) => !isReadMark(change.mainItem));
+}
+
+/** Returns the unsent changes after an Outbox event. A save leaves earlier changes alone unless it joins a failed one. */
+export function updateUnsentChanges(outbox, previousChanges, appendedItems) {
+    return appendedItems && !appendedItems.some(outbox.findFailedItem)
+        ? previousChanges.concat(groupChanges(outbox, appendedItems))
+        : groupChanges(outbox, outbox.listItems());
 }

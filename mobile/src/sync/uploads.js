@@ -6,9 +6,12 @@ import { uploadMedia } from '../api/files';
 const MAX_FAILURES_PER_RUN = 3;
 
 function findNextUpload(outbox, skippedGroupIds) {
-    return outbox
-        .listItems()
-        .find(({ op, state, groupId }) => op === 'upload' && state === 'waiting' && !skippedGroupIds.has(groupId));
+    for (const item of outbox.iterateUploads()) {
+        if (item.state === 'waiting' && !skippedGroupIds.has(item.groupId)) {
+            return item;
+        }
+    }
+    return null;
 }
 
 async function sendUpload({ files, transfers, unsentMedia, syncStore }, item) {
