@@ -17,5 +17,8 @@ module.exports = {
     // react-query leaves a 5-minute cache timer behind each unmounted query.
     forceExit: true,
     // The storage and sync code is the same on both platforms, so its tests run once.
-    projects: [createProject('ios', ['screens', 'storage', 'sync']), createProject('android', ['screens'])],
+    projects: [
+        createProject('ios', ['screens', 'simulation', 'storage', 'sync']),
+        createProject('android', ['screens']),
+    ],
 };
