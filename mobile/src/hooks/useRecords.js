@@ -1,18 +1,36 @@
-import { hashKey, keepPreviousData, useQuery } from '@tanstack/react-query';
-import { useState } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { hashKey, keepPreviousData, useQuery, useQueryClient } from '@tanstack/react-query';
+import { use, useEffect, useEffectEvent, useState } from 'react';
 import { useWorkspace } from './useWorkspace';
 
 const PAGE_SIZE = 40;
 
-/** Runs `read(records, params)`, and again whenever one of `collections` changes. `name` must be unique. */
-export function useRecordQuery({ name, collections, read, params = {}, ...options }) {
+/**
+ * Runs `read(records, params)`, and again whenever one of `collections` changes. `name` must be unique.
+ * A covered screen or an inactive tab stays mounted, so it postpones those further reads until it has the focus.
+ */
+export function useRecordQuery({ name, collections, read, params = {}, enabled = true, ...options }) {
     const { records } = useWorkspace();
-    return useQuery({
-        queryKey: [name, params],
+    const queryClient = useQueryClient();
+    // Undefined outside a screen. `useIsFocused` would re-render every row during a transition.
+    const navigation = use(NavigationContext);
+    const queryKey = [name, params];
+    const query = useQuery({
+        queryKey,
         queryFn: () => read(records, params),
         meta: { collections },
+        enabled: ({ state }) => enabled && (state.data === undefined || !navigation || navigation.isFocused()),
         ...options,
     });
+
+    const handleFocus = useEffectEvent(() => {
+        if (enabled && queryClient.getQueryState(queryKey)?.isInvalidated) {
+            query.refetch({ cancelRefetch: false });
+        }
+    });
+    useEffect(() => navigation?.addListener('focus', () => handleFocus()), [navigation]);
+
+    return query;
 }
 
 /** Like `useRecordQuery`, with a `params.limit` that `loadMore()` raises by a page. */

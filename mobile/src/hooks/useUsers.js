@@ -3,32 +3,30 @@ import { localizeUser } from '../i18n/userName';
 import { listUsers } from '../storage/queries/users';
 import { useRecordQuery } from './useRecords';
 
-async function listLocalizedUsers(t, records) {
-    return (await listUsers(records)).map((user) => localizeUser(t, user));
+async function readUsers(t, records) {
+    const users = (await listUsers(records)).map((user) => localizeUser(t, user));
+    return { users, usersById: new Map(users.map((user) => [user.id, user])) };
 }
 
-function indexUsersById(users) {
-    return new Map(users.map((user) => [user.id, user]));
-}
-
-export function useUsers() {
+// One read serves every list of people and every name in the app.
+function useUserQuery(select) {
     const { t, i18n } = useTranslation();
     return useRecordQuery({
         name: 'users',
         collections: ['users'],
         params: { language: i18n.language },
-        read: (records) => listLocalizedUsers(t, records),
+        read: (records) => readUsers(t, records),
+        select,
     });
+}
+
+export function useUsers() {
+    return useUserQuery(({ users }) => users);
 }
 
 /** Returns `getUser(id)`, which gives a placeholder for a user who has not synced yet. */
 export function useUserLookup() {
-    const { t, i18n } = useTranslation();
-    const { data: usersById } = useRecordQuery({
-        name: 'usersById',
-        collections: ['users'],
-        params: { language: i18n.language },
-        read: async (records) => indexUsersById(await listLocalizedUsers(t, records)),
-    });
+    const { t } = useTranslation();
+    const { data: usersById } = useUserQuery((data) => data.usersById);
     return (id) => usersById?.get(id) ?? { id, displayName: t('common.someone'), role: 'worker', active: false };
 }
