@@ -96,6 +96,60 @@ test('starts a selection with a long press', async () => {
     expect(screen.getByRole('checkbox', { name: OPEN_TITLE })).toBeChecked();
 });
 
+test('"Select all" includes the defects of pages that are not loaded', async () => {
+    const { lead, project } = await createSite(server);
+    await Promise.all(Array.from({ length: 45 }, () => createDefect(lead, project)));
+    await launchApp(lead);
+    await openProject('Hall 3', 'Defects');
+    await pressControl('Select defects');
+
+    await pressControl('Select all');
+
+    await expectText('45 selected');
+});
+
+test('"Select all" follows the filter', async () => {
+    await openDefectList();
+    await pressControl('To check: 1');
+    await expectNoText(OPEN_TITLE);
+    await pressControl('Select defects');
+
+    await pressControl('Select all');
+
+    await expectText('1 selected');
+});
+
+test('"Deselect all" empties a complete selection', async () => {
+    await openDefectList();
+    await selectBothDefects();
+
+    await pressControl('Deselect all');
+
+    await expectText('0 selected');
+});
+
+test('changes a selected defect that the search has since hidden', async () => {
+    await openDefectList();
+    await selectBothDefects();
+    await fillField('Search', '#2');
+    await expectNoText(OPEN_TITLE);
+
+    await pressControl('Due date');
+    await pressControl('Tomorrow');
+
+    await expectText('2 due dates changed');
+});
+
+test('links to the plans of a project without defects', async () => {
+    const { lead } = await createSite(server);
+    await launchApp(lead);
+    await openProject('Hall 3', 'Defects');
+
+    await pressControl(/Plans/);
+
+    await expectText('No plans yet');
+});
+
 test('offers no selection to a worker who can change none of the defects', async () => {
     await openDefectList('worker');
 

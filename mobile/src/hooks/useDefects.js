@@ -1,5 +1,6 @@
 import { EMPTY_DEFECT_FILTER } from '@chalkline/domain/defectFilters';
 import { hasLeadRights } from '@chalkline/domain/permissions/roles';
+import { keepPreviousData } from '@tanstack/react-query';
 import {
     countAssignedDefects,
     countDefectsByStatus,
@@ -21,10 +22,17 @@ async function listLedProjectIds(records, user) {
     return projects.filter((project) => hasLeadRights(user, project)).map((project) => project.id);
 }
 
+/** A `usePagedRecordQuery` with `readAllPages()`, which leaves the loaded pages as they are. */
+function useDefectListQuery(options) {
+    const { records } = useWorkspace();
+    const readAllPages = () => options.read(records, { ...options.params, limit: Number.MAX_SAFE_INTEGER });
+    return { ...usePagedRecordQuery(options), readAllPages };
+}
+
 export function useProjectDefects(projectId, filter) {
     const today = useFormatters().getToday();
     const searchText = useDebouncedValue(filter.searchText, SEARCH_DELAY_MS);
-    return usePagedRecordQuery({
+    return useDefectListQuery({
         name: 'projectDefects',
         collections: ['defects'],
         read: listDefects,
@@ -34,7 +42,7 @@ export function useProjectDefects(projectId, filter) {
 
 export function useMyDefects() {
     const { userId } = useWorkspace();
-    return usePagedRecordQuery({
+    return useDefectListQuery({
         name: 'myDefects',
         collections: ['defects'],
         read: listAssignedDefects,
@@ -53,7 +61,7 @@ export function useMyDefectCount() {
 }
 
 export function useDefectsToCheck() {
-    return usePagedRecordQuery({
+    return useDefectListQuery({
         name: 'defectsToCheck',
         collections: ['defects', 'projects'],
         read: async (records, { user, ...params }) =>
@@ -69,6 +77,17 @@ export function useDefectsToCheckCount() {
         read: async (records, { user }) =>
             countDefectsToCheck(records, { projectIds: await listLedProjectIds(records, user) }),
         params: { user: useCurrentUser() },
+    });
+}
+
+export function useSelectedDefects(ids) {
+    return useRecordQuery({
+        name: 'selectedDefects',
+        collections: ['defects'],
+        read: (records) => records.listRecordsById('defects', ids),
+        params: { ids },
+        placeholderData: keepPreviousData,
+        gcTime: 0,
     });
 }
 

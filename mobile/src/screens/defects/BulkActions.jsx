@@ -5,20 +5,23 @@ import { BottomBar } from '../../components/BottomBar';
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
-import { SectionHeader } from '../../components/SectionHeader';
 import { spacing } from '../../constants/theme';
 import { useAction } from '../../hooks/useAction';
 import { useBulkDefectUpdate } from '../../hooks/useDefectProgress';
+import { useSelectedDefects } from '../../hooks/useDefects';
 import { showSuccess } from '../../utils/feedback';
 import { DueDateSheet } from '../defectForm/DueDateSheet';
 import { ReassignSheet } from './ReassignSheet';
+import { SelectionSummary } from './SelectionSummary';
 import { SkippedDefectsSheet } from './SkippedDefectsSheet';
 import { useBulkRules } from './useBulkRules';
 
-/** The bar that applies one of `actions` to the selected `defects`. */
-export function BulkActions({ actions, defects, onDone }) {
+/** The bar that changes the defects of `selection`, which can outlast a change of the list's search or filter. */
+export function BulkActions({ selection, listQuery }) {
     const { t } = useTranslation();
-    const { getProject, canApply, getSkipReason } = useBulkRules();
+    const { getProject, canApply, getSkipReason, listActions } = useBulkRules();
+    const { data: defects = [] } = useSelectedDefects(selection.ids);
+    const actions = listActions([...defects, ...(listQuery.data ?? [])]);
     const updateDefects = useBulkDefectUpdate();
     const [openAction, setOpenAction] = useState(null);
     const [result, setResult] = useState(null);
@@ -36,7 +39,7 @@ export function BulkActions({ actions, defects, onDone }) {
             setResult({ summary, skips });
         } else {
             showSuccess(summary);
-            onDone();
+            selection.end();
         }
     });
 
@@ -44,11 +47,7 @@ export function BulkActions({ actions, defects, onDone }) {
         <>
             <BottomBar>
                 <View style={styles.bar}>
-                    <SectionHeader
-                        title={t('defects.bulk.selectedCount', { count: defects.length })}
-                        actionLabel={t('common.cancel')}
-                        onAction={onDone}
-                    />
+                    <SelectionSummary selection={selection} listQuery={listQuery} />
                     <ButtonRow>
                         {actions.map((action) => (
                             <Button
@@ -56,7 +55,7 @@ export function BulkActions({ actions, defects, onDone }) {
                                 compact
                                 variant={action === 'close' ? 'primary' : 'secondary'}
                                 label={t(`defects.bulk.${action}.action`)}
-                                disabled={countApplicableDefects(action) === 0}
+                                disabled={applyAction.isPending || countApplicableDefects(action) === 0}
                                 onPress={() => setOpenAction(action)}
                             />
                         ))}
@@ -66,6 +65,7 @@ export function BulkActions({ actions, defects, onDone }) {
             {openAction === 'reassign' && (
                 <ReassignSheet
                     projects={defects.map(getProject)}
+                    isBusy={applyAction.isPending}
                     onConfirm={(responsibleIds) => applyAction.run('reassign', { responsibleIds })}
                     onClose={closeSheet}
                 />
@@ -87,7 +87,7 @@ export function BulkActions({ actions, defects, onDone }) {
                     onClose={closeSheet}
                 />
             )}
-            {result && <SkippedDefectsSheet {...result} onClose={onDone} />}
+            {result && <SkippedDefectsSheet {...result} onClose={selection.end} />}
         </>
     );
 }

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { AvatarStack } from '../../components/Avatar';
@@ -10,16 +11,27 @@ import { colors, spacing } from '../../constants/theme';
 import { useProject } from '../../hooks/useProjects';
 import { useRecord } from '../../hooks/useRecords';
 import { useUserLookup } from '../../hooks/useUsers';
+import { joinDetails } from '../../utils/text';
 import { DefectChips } from './DefectChips';
 import { DueDate } from './DueDate';
 
 /** With a `selection` (see useSelection), a long press selects the card, and so does a tap while it is active. */
 export function DefectCard({ defect, showsProject, selection }) {
+    const { t } = useTranslation();
     const navigation = useNavigation();
     const getUser = useUserLookup();
     const { data: photo } = useRecord('fileItems', defect.photoIds[0]);
     const { data: project } = useProject(defect.projectId);
-    const details = showsProject ? [project?.name, defect.locationNote] : [defect.locationNote, defect.trade];
+    const details = [
+        defect.number && `#${defect.number}`,
+        ...(showsProject ? [project?.name, defect.locationNote] : [defect.locationNote, defect.trade]),
+    ];
+    const accessibilityHint = joinDetails([
+        t(`defects.priority.${defect.priority}`),
+        t(`defects.status.${defect.status}`),
+        defect.syncState && t(`sync.state.${defect.syncState}`),
+        ...details,
+    ]);
     const isSelected = selection?.hasId(defect.id);
     const toggleSelected = selection && (() => selection.toggleId(defect.id));
     const controlProps = selection?.isActive
@@ -29,6 +41,7 @@ export function DefectCard({ defect, showsProject, selection }) {
     return (
         <Card
             aria-label={defect.title}
+            accessibilityHint={accessibilityHint}
             onLongPress={toggleSelected}
             style={[styles.card, isSelected && styles.selected]}
             {...controlProps}
@@ -44,10 +57,7 @@ export function DefectCard({ defect, showsProject, selection }) {
                 <AppText variant="cardTitle" numberOfLines={2}>
                     {defect.title}
                 </AppText>
-                <SyncCaption
-                    syncState={defect.syncState}
-                    details={[defect.number && `#${defect.number}`, ...details]}
-                />
+                <SyncCaption syncState={defect.syncState} details={details} />
                 <DefectChips defect={defect} />
                 <View style={styles.footer}>
                     <DueDate defect={defect} />

@@ -73,6 +73,12 @@ function CommentForm({ defect, purpose, draft }) {
                     name="text"
                     label={t(`defects.comment.${purpose}.text`)}
                     placeholder={t(`defects.comment.${purpose}.placeholder`)}
+                    messages={{
+                        required:
+                            status === 'open'
+                                ? t('defects.comment.open.required')
+                                : t('defects.comment.comment.required'),
+                    }}
                     multiline
                 />
                 {!isRepairReport && photoField}
@@ -81,7 +87,8 @@ function CommentForm({ defect, purpose, draft }) {
                 <Button
                     icon="send"
                     label={t(`defects.comment.${purpose}.submit`)}
-                    isBusy={save.isPending}
+                    // A second tap can land during the closing transition.
+                    isBusy={save.isPending || form.formState.isSubmitSuccessful}
                     onPress={() => save.run()}
                 />
             </BottomBar>

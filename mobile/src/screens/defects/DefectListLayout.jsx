@@ -16,8 +16,8 @@ export function DefectListLayout({ query, renderHeader, listHeader, emptyState, 
     const { t } = useTranslation();
     const selection = useSelection();
     const defects = query.data ?? [];
-    const actions = useBulkRules().listActions(defects);
-    const canSelect = actions.length > 0 || selection.isActive;
+    const { canChange } = useBulkRules();
+    const canSelect = defects.some(canChange) || selection.isActive;
     const showsFloatingButton = Boolean(floatingButton) && !selection.isActive;
     const firstClosedDefect = defects.find(({ status }) => status === 'closed');
     const selectButton = canSelect && !selection.isActive && (
@@ -44,13 +44,7 @@ export function DefectListLayout({ query, renderHeader, listHeader, emptyState, 
                 )}
             />
             {showsFloatingButton && floatingButton}
-            {selection.isActive && (
-                <BulkActions
-                    actions={actions}
-                    defects={defects.filter(({ id }) => selection.hasId(id))}
-                    onDone={selection.end}
-                />
-            )}
+            {selection.isActive && <BulkActions selection={selection} listQuery={query} />}
         </Screen>
     );
 }

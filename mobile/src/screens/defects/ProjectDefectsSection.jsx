@@ -4,13 +4,33 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/EmptyState';
 import { FloatingButton } from '../../components/FloatingButton';
+import { ListRow } from '../../components/ListRow';
 import { NoResults } from '../../components/NoResults';
+import { RowGroup } from '../../components/RowGroup';
 import { useDefectCounts, useProjectDefects } from '../../hooks/useDefects';
 import { toggleValue } from '../../utils/collections';
 import { ExportDefectsButton } from '../defectReport/ExportDefectsButton';
 import { DefectListLayout } from './DefectListLayout';
 import { DefectToolbar } from './DefectToolbar';
 import { StatusCounts } from './StatusCounts';
+
+/** A project without defects has no toolbar, so this links to the plans, which a lead adds first. */
+function NoDefects({ projectId }) {
+    const { t } = useTranslation();
+    const navigation = useNavigation();
+    return (
+        <>
+            <RowGroup>
+                <ListRow
+                    icon="map"
+                    title={t('plans.title')}
+                    onPress={() => navigation.navigate('Plan', { projectId })}
+                />
+            </RowGroup>
+            <EmptyState icon="camera" title={t('defects.empty.title')} message={t('defects.empty.message')} />
+        </>
+    );
+}
 
 export function ProjectDefectsSection({ project, renderHeader }) {
     const { t } = useTranslation();
@@ -40,7 +60,7 @@ export function ProjectDefectsSection({ project, renderHeader }) {
                 renderHeader(
                     <>
                         {selectButton}
-                        <ExportDefectsButton project={project} filter={filter} />
+                        {hasDefects && <ExportDefectsButton project={project} filter={filter} />}
                     </>,
                 )
             }
@@ -49,7 +69,7 @@ export function ProjectDefectsSection({ project, renderHeader }) {
                 hasDefects ? (
                     <NoResults onReset={() => setFilter(EMPTY_DEFECT_FILTER)} />
                 ) : (
-                    <EmptyState icon="camera" title={t('defects.empty.title')} message={t('defects.empty.message')} />
+                    <NoDefects projectId={project.id} />
                 )
             }
             floatingButton={

@@ -7,7 +7,7 @@ import { useUsers } from '../../hooks/useUsers';
 import { PillGroup } from './PillGroup';
 
 /** Chooses the new responsible users among the members of `projects`. Closing the sheet changes nothing. */
-export function ReassignSheet({ projects, onConfirm, onClose }) {
+export function ReassignSheet({ projects, isBusy, onConfirm, onClose }) {
     const { t } = useTranslation();
     const { data: users = [] } = useUsers();
     const [responsibleIds, setResponsibleIds] = useState([]);
@@ -26,6 +26,7 @@ export function ReassignSheet({ projects, onConfirm, onClose }) {
             <Button
                 label={t('defects.bulk.reassign.confirm')}
                 disabled={responsibleIds.length === 0}
+                isBusy={isBusy}
                 onPress={() => onConfirm(responsibleIds)}
             />
         </Sheet>

@@ -8,6 +8,7 @@ function canCloseDefect(user, project, defect) {
 }
 
 const RULES_BY_ACTION = { reassign: canReassignDefect, dueDate: canEditDefect, close: canCloseDefect };
+const ACTIONS = Object.keys(RULES_BY_ACTION);
 
 /** Says which of the actions on a selection the current user can apply to which defects. */
 export function useBulkRules() {
@@ -31,7 +32,7 @@ export function useBulkRules() {
         getProject,
         canApply,
         getSkipReason,
-        listActions: (defects) =>
-            Object.keys(RULES_BY_ACTION).filter((action) => defects.some((defect) => canApply(action, defect))),
+        canChange: (defect) => ACTIONS.some((action) => canApply(action, defect)),
+        listActions: (defects) => ACTIONS.filter((action) => defects.some((defect) => canApply(action, defect))),
     };
 }

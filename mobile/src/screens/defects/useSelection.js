@@ -21,6 +21,8 @@ export function useSelection() {
 
     return {
         isActive,
+        ids: selectedIds ?? [],
+        setIds: setSelectedIds,
         hasId: (id) => isActive && selectedIds.includes(id),
         start: () => setSelectedIds([]),
         end: () => setSelectedIds(null),
