@@ -1,6 +1,13 @@
 import { LOGINS } from '../../demo/logins.mjs';
 import { defineScene } from '../scene.mjs';
 
+function refuseLastWrite(app) {
+    return app.page.evaluate(() => {
+        const { outbox } = globalThis.chalkline.runtime.sessionStore.getState().workspace;
+        return outbox.markRefused(outbox.listItems().at(-1), { code: 'forbidden' });
+    });
+}
+
 defineScene('defect list, search and filter', async (app) => {
     await app.signIn(LOGINS.lead);
     await app.openProject('Hall 3', 'defects');
@@ -39,6 +46,11 @@ defineScene('several defects at once', async (app) => {
     await app.pressControl(app.t('defects.bulk.close.confirm', { count: 1 }));
     await app.expectText(app.t('defects.bulk.skipped', { count: 2 }));
     await app.capture('defects-skipped');
+    await app.pressControl(app.t('common.done'));
+    await app.pressControl(app.t('defects.bulk.select'));
+    await app.pressControl(app.t('defects.bulk.selectAll'));
+    await app.expectText(app.t('defects.bulk.selectNone'));
+    await app.capture('defects-all-selected');
 });
 
 defineScene('checking a repair', async (app) => {
@@ -56,6 +68,11 @@ defineScene('checking a repair', async (app) => {
     await app.pressControl(app.t('defects.comment.open.submit'));
     await app.findText(app.t('defects.history.created')).scrollIntoViewIfNeeded();
     await app.capture('defect-history');
+    await refuseLastWrite(app);
+    await app.findText(app.t('sync.banner.failed')).scrollIntoViewIfNeeded();
+    await app.capture('defect-not-sent');
+    await app.pressControl(app.t('common.back'));
+    await app.capture('defects-not-sent');
 });
 
 defineScene('defects of a worker', async (app) => {
@@ -67,6 +84,9 @@ defineScene('defects of a worker', async (app) => {
     await app.capture('defect-detail-worker');
     await app.pressControl(app.t('defects.actions.ready_for_check'));
     await app.capture('defect-ready-for-check');
+    await app.openPath(new URL(app.page.url()).pathname.replace('/comment', '/edit'));
+    await app.expectText(app.t('defectForm.notEditable'));
+    await app.capture('defect-form-not-editable');
 });
 
 defineScene('no assigned defects', async (app) => {

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { Banner } from '../../components/Banner';
 import { BottomBar } from '../../components/BottomBar';
 import { Button } from '../../components/Button';
 import { DraftNotice } from '../../components/form/DraftNotice';
@@ -15,9 +16,9 @@ import { DefectFields } from './DefectFields';
 
 /**
  * The screen around `form`, a `useDraftForm`. `onSave(values)` queues the writes. With `onStartNext(values)`,
- * it also offers "Save and next".
+ * it also offers "Save and next". Without `canSave`, it still shows what the user has entered.
  */
-export function DefectForm({ savedCount = 0, onSave, onStartNext, onDiscardDraft, ...fieldProps }) {
+export function DefectForm({ savedCount = 0, canSave = true, onSave, onStartNext, onDiscardDraft, ...fieldProps }) {
     const { title, project, form } = fieldProps;
     const { t } = useTranslation();
     const navigation = useNavigation();
@@ -45,6 +46,7 @@ export function DefectForm({ savedCount = 0, onSave, onStartNext, onDiscardDraft
         <Screen>
             <Header leading="close" title={title} subtitle={project.name} />
             <FormContent key={savedCount}>
+                {!canSave && <Banner tone="amber" icon="lock" message={t('defectForm.notEditable')} />}
                 {form.isRestored && <DraftNotice onDiscard={onDiscardDraft} />}
                 <DefectFields {...fieldProps} savedCount={savedCount} />
             </FormContent>
@@ -52,7 +54,7 @@ export function DefectForm({ savedCount = 0, onSave, onStartNext, onDiscardDraft
                 <Button
                     variant={onStartNext ? 'secondary' : 'primary'}
                     label={t('common.save')}
-                    disabled={save.isPending}
+                    disabled={!canSave || save.isPending}
                     onPress={() => save.run(closeForm)}
                     style={styles.button}
                 />

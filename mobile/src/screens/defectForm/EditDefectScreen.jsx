@@ -18,6 +18,7 @@ function EditDefectForm({ title, defect, project, photos, draft }) {
             title={title}
             project={project}
             form={form}
+            canSave={canEditDefect(user, project, defect)}
             canAssign={canReassignDefect(user, project, defect)}
             onSave={(values) => editDefect(project.id, form.baseValues, values)}
             onDiscardDraft={() => form.resetDraft(initialValues)}
@@ -27,15 +28,10 @@ function EditDefectForm({ title, defect, project, photos, draft }) {
 
 export function EditDefectScreen({ route }) {
     const { t } = useTranslation();
-    const user = useCurrentUser();
     const query = useEditableDefect(route.params.defectId);
     const title = t('defectForm.edit');
     return (
-        <RecordGate
-            query={query}
-            title={title}
-            isPermitted={Boolean(query.data) && canEditDefect(user, query.data.project, query.data.defect)}
-        >
+        <RecordGate query={query} title={title}>
             {(records) => (
                 <DraftGate name={`defect/${records.defect.id}`} title={title}>
                     {(draft) => <EditDefectForm {...records} title={title} draft={draft} />}
