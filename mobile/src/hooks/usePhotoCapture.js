@@ -2,18 +2,18 @@ import pLimit from 'p-limit';
 import { useEffect, useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
 import { playTapHaptic } from '../utils/feedback';
 import { useAction } from './useAction';
-import { useSystemPicker } from './useDraftForm';
+import { useGalleryPicker } from './useGalleryPicker';
 import { useServices } from './useRuntime';
 import { useWorkspace } from './useWorkspace';
 
 /**
  * Adds camera and gallery photos to `photos`, in order. Each is converted and on disk before `onChange` receives
- * it, and counts in `pendingCount` until then.
+ * it, and counts in `pendingCount` until then. `fieldName` distinguishes several captures on one screen.
  */
-export function usePhotoCapture({ photos, maxCount, onChange }) {
-    const services = useServices();
+export function usePhotoCapture({ fieldName = 'photos', photos, maxCount, onChange }) {
+    const { createId } = useServices();
     const { unsentMedia, serverClock } = useWorkspace();
-    const runPicker = useSystemPicker();
+    const gallery = useGalleryPicker(fieldName);
     // Shots and conversions have separate queues, so that the shutter never waits for a conversion.
     const [enqueueShot] = useState(() => pLimit(1));
     const [enqueueImport] = useState(() => pLimit(1));
@@ -27,7 +27,7 @@ export function usePhotoCapture({ photos, maxCount, onChange }) {
     }, [photos]);
 
     async function addPhoto(uriOrPromise) {
-        const fields = { id: services.createId(), capturedAt: serverClock.getTimestamp(), annotations: [] };
+        const fields = { id: createId(), capturedAt: serverClock.getTimestamp(), annotations: [] };
         setPendingCount((count) => count + 1);
         try {
             const file = await enqueueImport(unsentMedia.importPhoto, await uriOrPromise);
@@ -44,7 +44,7 @@ export function usePhotoCapture({ photos, maxCount, onChange }) {
         (await getUris()).slice(0, remainingCount).forEach(addPhoto);
     });
 
-    const restoreInterruptedPick = useEffectEvent(() => addPickedPhotos.run(services.photos.takeInterruptedPick));
+    const restoreInterruptedPick = useEffectEvent(() => addPickedPhotos.run(gallery.takeInterruptedUris));
     useEffect(() => {
         restoreInterruptedPick();
     }, []);
@@ -56,8 +56,7 @@ export function usePhotoCapture({ photos, maxCount, onChange }) {
         remainingCount,
         hasFailure,
         dismissFailure: () => setHasFailure(false),
-        pickFromGallery: () =>
-            addPickedPhotos.run(() => runPicker(() => services.photos.pickFromGallery(remainingCount))),
+        pickFromGallery: () => addPickedPhotos.run(() => gallery.pickUris(remainingCount)),
         takePhoto(cameraPreview) {
             playTapHaptic();
             addPhoto(enqueueShot(cameraPreview.takePhoto));

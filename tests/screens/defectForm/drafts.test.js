@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { OPEN_FORM_DRAFT_NAME } from '@chalkline/mobile/src/hooks/useDraftForm';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { expectNoText, expectText, pressControl, restartApp, takePhotos } from '../../support/app';
+import { expectNoText, expectText, launchApp, pressControl, restartApp, takePhotos } from '../../support/app';
+import { createSiteWithTemplate, startForm, waitForSubmissions } from '../../support/formSteps';
 import { demoPhotoUris } from '../../support/testMedia';
 import { fillRequiredFields, listQueuedWrites, openNewDefect, TITLE, waitForDefects } from './formSteps';
 
@@ -41,9 +42,9 @@ test('after a kill, the form returns with its text and photos', async () => {
 test('a pick that Android interrupted joins the photos of the draft', async () => {
     const { phone } = await openNewDefect();
     await fillRequiredFields();
-    phone.deviceState.setState({ interruptedPickUris: demoPhotoUris });
+    await pressControl('Add a photo');
 
-    await restartApp(phone);
+    await killBehindPicker(phone);
 
     expect(await findPhoto('Photo 3 of 3')).toBeOnTheScreen();
     expect(screen.getByDisplayValue(TITLE)).toBeOnTheScreen();
@@ -56,6 +57,23 @@ test('a form that was still empty returns with the pick that Android interrupted
     await killBehindPicker(phone);
 
     expect(await findPhoto('Photo 2 of 2')).toBeOnTheScreen();
+});
+
+test('an interrupted pick returns to the photo field that opened the gallery', async () => {
+    const { lead, worker } = await createSiteWithTemplate([
+        { key: 'before', label: 'Before', type: 'photo' },
+        { key: 'after', label: 'After', type: 'photo' },
+    ]);
+    const phone = await launchApp(worker);
+    await startForm();
+    fireEvent.press((await screen.findAllByRole('button', { name: 'Add a photo' }))[1]);
+
+    await killBehindPicker(phone);
+
+    await findPhoto('Photo 2 of 2');
+    await pressControl('Submit');
+    const [submission] = await waitForSubmissions(lead);
+    expect(submission.values.after).toHaveLength(2);
 });
 
 test('the repeated values of a walk survive a kill behind the picker', async () => {

@@ -33,6 +33,7 @@ function AddPhotoTile({ hasError, onPress }) {
 }
 
 function PhotoInput({
+    name,
     field: { value, onChange, hasError },
     maxCount = MAX_PHOTO_COUNT,
     cameraTitle,
@@ -44,7 +45,7 @@ function PhotoInput({
     const [isCameraOpen, setIsCameraOpen] = useState(startsInCamera);
     const [menuIndex, setMenuIndex] = useState(null);
     const [markupIndex, setMarkupIndex] = useState(null);
-    const capture = usePhotoCapture({ photos: value, maxCount, onChange });
+    const capture = usePhotoCapture({ fieldName: name, photos: value, maxCount, onChange });
     // The storage key of a saved photo changes with its upload, which a draft can outlive.
     const photos = useLivePhotos(value).map(({ storageKey }, index) => ({ ...value[index], storageKey }));
 
@@ -98,7 +99,7 @@ function PhotoInput({
 export function PhotoField({ control, name, label, hint, messages, style, ...inputProps }) {
     return (
         <FormField control={control} name={name} label={label} hint={hint} messages={messages} style={style}>
-            {(field) => <PhotoInput field={field} {...inputProps} />}
+            {(field) => <PhotoInput name={name} field={field} {...inputProps} />}
         </FormField>
     );
 }
