@@ -53,12 +53,16 @@ defineScene('marking up a photo', async (app) => {
     await app.capture('photo-viewer');
 });
 
-defineScene('viewing a photo offline', async (app) => {
+defineScene('viewing a photo that is not on the phone', async (app) => {
     await app.signIn(LOGINS.lead);
-    await app.setOffline(true);
+    // Only the URL of an original has no query.
+    const pendingRoute = new Promise((resolve) => app.page.route(/\/files\/[^?]+$/, resolve));
     await app.openProject('Hall 3', 'defects');
     await app.pressText('Live wires in open junction box');
     await app.pressControl(new RegExp(app.t('photos.position', { position: 1, total: '\\d+' })));
+    await app.expectText(app.t('photos.downloading'));
+    await app.capture('photo-viewer-loading');
+    await (await pendingRoute).abort();
     await app.expectText(app.t('photos.notDownloaded'));
     await app.capture('photo-viewer-offline');
 });

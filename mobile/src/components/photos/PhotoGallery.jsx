@@ -3,8 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { fitContainer, Gallery } from 'react-native-zoom-toolkit';
 import { colors, spacing } from '../../constants/theme';
-import { useMediaUri } from '../../hooks/useMedia';
-import { Banner } from '../Banner';
+import { DownloadNotice } from './DownloadNotice';
 import { Photo } from './Photo';
 
 const DEFAULT_ASPECT_RATIO = 4 / 3;
@@ -22,22 +21,9 @@ function FittedPhoto({ photo, frame }) {
     );
 }
 
-/** Explains why only the thumbnail shows. The failed download repeats by itself. */
-function DownloadNotice({ storageKey }) {
-    const { t } = useTranslation();
-    const { data: uri, errorUpdateCount } = useMediaUri({ storageKey, variant: 'original' });
-    if (uri || errorUpdateCount === 0) {
-        return null;
-    }
-    return (
-        <View style={styles.notice}>
-            <Banner tone="blue" icon="cloud-off" message={t('photos.notDownloaded')} />
-        </View>
-    );
-}
-
 /** Swipes through and zooms into `photos`. It starts at `index`, which must follow `onIndexChange`. */
 export function PhotoGallery({ photos, index, onIndexChange }) {
+    const { t } = useTranslation();
     const [initialIndex] = useState(index);
     const [frame, setFrame] = useState(useWindowDimensions());
     return (
@@ -49,7 +35,9 @@ export function PhotoGallery({ photos, index, onIndexChange }) {
                 renderItem={(photo) => <FittedPhoto photo={photo} frame={frame} />}
                 onIndexChange={onIndexChange}
             />
-            <DownloadNotice storageKey={photos[index].storageKey} />
+            <View style={styles.notice}>
+                <DownloadNotice storageKey={photos[index].storageKey} failureMessage={t('photos.notDownloaded')} />
+            </View>
         </View>
     );
 }

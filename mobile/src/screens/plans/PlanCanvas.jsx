@@ -1,10 +1,9 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Banner } from '../../components/Banner';
 import { IconButton } from '../../components/IconButton';
+import { DownloadNotice } from '../../components/photos/DownloadNotice';
 import { colors, radii, shadows, spacing } from '../../constants/theme';
-import { useMediaUri } from '../../hooks/useMedia';
 import { ZoomablePlan } from './ZoomablePlan';
 
 const BUTTON_ZOOM_FACTOR = 2;
@@ -21,7 +20,6 @@ export function PlanCanvas({ plan, toolbar, action, footer, bottomInset = 0, ...
     const { t } = useTranslation();
     const planRef = useRef(null);
     const [viewport, setViewport] = useState(null);
-    const original = useMediaUri({ storageKey: plan.storageKey, variant: 'original' });
 
     function measureViewport({ nativeEvent: { layout } }) {
         // A screen that another one covers can report no size.
@@ -35,9 +33,7 @@ export function PlanCanvas({ plan, toolbar, action, footer, bottomInset = 0, ...
             {viewport && <ZoomablePlan key={plan.id} ref={planRef} plan={plan} viewport={viewport} {...planProps} />}
             <View style={[styles.overlay, styles.top]}>
                 {toolbar}
-                {!original.data && original.errorUpdateCount > 0 && (
-                    <Banner tone="amber" icon="download-cloud" message={t('plans.notDownloaded')} />
-                )}
+                <DownloadNotice storageKey={plan.storageKey} failureMessage={t('plans.notDownloaded')} />
             </View>
             <View style={[styles.overlay, { bottom: bottomInset + spacing.md }]}>
                 <View style={styles.controls}>
