@@ -231,7 +231,7 @@ describe('managing plans', () => {
         expect(await lead.listRecords('/plans')).toEqual([]);
     });
 
-    test('a plan with pins says why it cannot be removed', async () => {
+    test('a plan with pins says how to free it for removal', async () => {
         const site = await createSiteWithPlan();
         await createPinnedDefect(site, 0.5);
         await openPlans(site.lead, site.project);
@@ -239,6 +239,6 @@ describe('managing plans', () => {
         await pressControl('Plan options');
         await pressControl('Remove plan');
 
-        await expectText(/One defect is pinned on this plan/);
+        await expectText(/edit this defect and remove its pin/);
     });
 });

@@ -10,11 +10,12 @@ import { PlanListSheet } from './PlanListSheet';
 import { RemovePlanSheet } from './RemovePlanSheet';
 import { RenamePlanSheet } from './RenamePlanSheet';
 
-export function PlanHeader({ project, plan, shownPinCount, pinCount }) {
+export function PlanHeader({ project, plan, shownPinCount, pinnedDefects }) {
     const { t } = useTranslation();
     const canManage = canManagePlans(useCurrentUser(), project);
     const [openSheet, setOpenSheet] = useState(null);
     const closeSheet = () => setOpenSheet(null);
+    const pinCount = pinnedDefects.length;
     const pinSummary =
         shownPinCount === pinCount
             ? t('plans.pinCount', { count: pinCount })
@@ -45,7 +46,9 @@ export function PlanHeader({ project, plan, shownPinCount, pinCount }) {
             {openSheet === 'list' && <PlanListSheet currentPlan={plan} canAdd={canManage} onClose={closeSheet} />}
             {openSheet === 'menu' && <MenuSheet title={plan.name} options={menuOptions} onClose={closeSheet} />}
             {openSheet === 'rename' && <RenamePlanSheet plan={plan} onClose={closeSheet} />}
-            {openSheet === 'remove' && <RemovePlanSheet plan={plan} pinCount={pinCount} onClose={closeSheet} />}
+            {openSheet === 'remove' && (
+                <RemovePlanSheet plan={plan} pinnedDefects={pinnedDefects} onClose={closeSheet} />
+            )}
         </>
     );
 }

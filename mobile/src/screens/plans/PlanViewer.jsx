@@ -1,5 +1,5 @@
 import { matchesDefectFilter } from '@chalkline/domain/defectFilters';
-import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -13,7 +13,7 @@ import { radii, shadows, spacing } from '../../constants/theme';
 import { useBottomInset } from '../../hooks/useBottomInset';
 import { useFormatters } from '../../hooks/useFormatters';
 import { DefectCard } from '../defects/DefectCard';
-import { ClusterSheet } from './ClusterSheet';
+import { DefectListSheet } from './DefectListSheet';
 import { PlacementHint } from './PlacementHint';
 import { PlanCanvas } from './PlanCanvas';
 import { PlanFilterPills } from './PlanFilterPills';
@@ -22,7 +22,6 @@ import { PlanHeader } from './PlanHeader';
 export function PlanViewer({ project, plan, pinnedDefects, focusDefectId, filter, onFilterChange }) {
     const { t } = useTranslation();
     const navigation = useNavigation();
-    const isFocused = useIsFocused();
     const bottomInset = useBottomInset();
     const today = useFormatters().getToday();
     const [selectedIds, setSelectedIds] = useState(focusDefectId ? [focusDefectId] : []);
@@ -85,7 +84,7 @@ export function PlanViewer({ project, plan, pinnedDefects, focusDefectId, filter
 
     return (
         <Screen>
-            <PlanHeader project={project} plan={plan} shownPinCount={defects.length} pinCount={pinnedDefects.length} />
+            <PlanHeader project={project} plan={plan} shownPinCount={defects.length} pinnedDefects={pinnedDefects} />
             <PlanCanvas
                 plan={plan}
                 defects={defects}
@@ -93,8 +92,12 @@ export function PlanViewer({ project, plan, pinnedDefects, focusDefectId, filter
                 bottomInset={bottomInset}
                 {...(placementProps ?? browsingProps)}
             />
-            {isFocused && selectedDefects.length > 1 && (
-                <ClusterSheet defects={selectedDefects} onClose={() => setSelectedIds([])} />
+            {selectedDefects.length > 1 && (
+                <DefectListSheet
+                    title={t('plans.cluster', { count: selectedDefects.length })}
+                    defects={selectedDefects}
+                    onClose={() => setSelectedIds([])}
+                />
             )}
         </Screen>
     );

@@ -1,12 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { AppText } from '../../components/AppText';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
-import { Sheet } from '../../components/Sheet';
 import { useAction } from '../../hooks/useAction';
 import { usePlanWrites } from '../../hooks/usePlans';
 import { showSuccess } from '../../utils/feedback';
+import { DefectListSheet } from './DefectListSheet';
 
-export function RemovePlanSheet({ plan, pinCount, onClose }) {
+export function RemovePlanSheet({ plan, pinnedDefects, onClose }) {
     const { t } = useTranslation();
     const { removePlan } = usePlanWrites();
     const remove = useAction(async () => {
@@ -15,11 +14,14 @@ export function RemovePlanSheet({ plan, pinCount, onClose }) {
         onClose();
     });
 
-    if (pinCount > 0) {
+    if (pinnedDefects.length > 0) {
         return (
-            <Sheet title={t('plans.remove.blockedTitle')} onClose={onClose}>
-                <AppText secondary>{t('plans.remove.blockedMessage', { count: pinCount })}</AppText>
-            </Sheet>
+            <DefectListSheet
+                title={t('plans.remove.blockedTitle')}
+                message={t('plans.remove.blockedMessage', { count: pinnedDefects.length })}
+                defects={pinnedDefects}
+                onClose={onClose}
+            />
         );
     }
     return (
