@@ -2,10 +2,13 @@ import { createMessage } from '@chalkline/server/test/support/chatFixtures';
 import { createSite } from '@chalkline/server/test/support/fixtures';
 import { waitUntil } from '@chalkline/server/test/support/waitUntil';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { useKeepAwake } from 'expo-keep-awake';
 import { Linking } from 'react-native';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { expectNoText, expectText, launchApp, openDeepLink, pressControl, restartApp } from '../support/app';
 import { server } from '../support/server';
+
+jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn() }));
 
 const CLIP_BYTES_PER_SECOND = 8000;
 
@@ -68,6 +71,16 @@ async function sendKeptClip() {
     await pressControl('Send voice message');
     return waitForSentClip();
 }
+
+test('the screen stays awake from the start of a recording', async () => {
+    useKeepAwake.mockClear();
+    await launchThread();
+    expect(useKeepAwake).not.toHaveBeenCalled();
+
+    await pressControl('Record a voice message');
+
+    await waitFor(() => expect(useKeepAwake).toHaveBeenCalled());
+});
 
 describe('holding the microphone', () => {
     test('sends the clip on release, with its duration and waveform', async () => {

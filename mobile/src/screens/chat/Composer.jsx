@@ -2,32 +2,17 @@ import { MAX_PHOTO_COUNT, MAX_TEXT_LENGTH } from '@chalkline/domain/limits';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { CaptureFailure } from '../../components/photos/CaptureProgress';
-import { Touchable } from '../../components/Touchable';
 import { colors, shadows, spacing } from '../../constants/theme';
 import { useBottomInset } from '../../hooks/useBottomInset';
 import { useMessageWrites } from '../../hooks/useMessageWrites';
 import { usePhotoCapture } from '../../hooks/usePhotoCapture';
 import { playTapHaptic } from '../../utils/feedback';
-import { GradientIcon } from '../voice/GradientIcon';
+import { SendButton } from '../voice/SendButton';
 import { VoiceRecorder } from '../voice/VoiceRecorder';
 import { AttachButton } from './AttachButton';
 import { AttachmentTray } from './AttachmentTray';
 import { LengthNotice, MessageInput } from './MessageInput';
 import { useMessageDraft } from './useMessageDraft';
-
-function SendButton({ disabled, onPress }) {
-    const { t } = useTranslation();
-    return (
-        <Touchable
-            aria-label={t('chat.composer.send')}
-            disabled={disabled}
-            onPress={onPress}
-            style={disabled && styles.disabled}
-        >
-            <GradientIcon icon="send" />
-        </Touchable>
-    );
-}
 
 export function Composer({ channel, draft, onSent }) {
     const { t } = useTranslation();
@@ -74,6 +59,7 @@ export function Composer({ channel, draft, onSent }) {
                 />
                 {hasContent || hasAttachments ? (
                     <SendButton
+                        label={t('chat.composer.send')}
                         disabled={textLength > MAX_TEXT_LENGTH || capture.pendingCount > 0}
                         onPress={() => submitDraft(sendContents)}
                     />
@@ -94,5 +80,4 @@ const styles = StyleSheet.create({
         boxShadow: shadows.bar,
     },
     row: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },
-    disabled: { opacity: 0.5 },
 });

@@ -17,7 +17,8 @@ export function JumpToLatestButton({ unreadCount, onPress }) {
 const styles = StyleSheet.create({
     container: {
         position: 'absolute',
-        right: spacing.gutter,
+        // The recorder's lock hint is at the right edge.
+        alignSelf: 'center',
         bottom: spacing.md,
         borderRadius: radii.pill,
         boxShadow: shadows.floating,

@@ -44,6 +44,7 @@ export function MessageInput({ value, placeholder, onChangeText }) {
                 maxFontSizeMultiplier={MAX_FONT_SCALE}
                 value={value}
                 onChangeText={onChangeText}
+                // Without a height, a placeholder that wraps makes the empty input two lines high.
                 style={[styles.input, value === '' && { height: singleLineHeight }]}
             />
         </View>
@@ -63,6 +64,7 @@ const styles = StyleSheet.create({
     input: {
         ...textStyles.rowTitle,
         maxHeight: 134,
+        includeFontPadding: false,
         paddingVertical: spacing.md,
         paddingHorizontal: spacing.lg,
         fontFamily: fonts.regular,

@@ -1,3 +1,4 @@
+import { useKeepAwake } from 'expo-keep-awake';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
@@ -13,6 +14,8 @@ const BAR_COUNT = 36;
 export function RecordingMeter({ recording }) {
     const { t } = useTranslation();
     const { durationMs, levels } = useStore(recording);
+    // Auto-lock would send the app to the background, which ends the recording.
+    useKeepAwake('voiceRecording', { suppressDeactivateWarnings: true });
     const duration = formatClipTime(durationMs / 1000);
     const recentLevels = Array.from({ length: BAR_COUNT }, (_, index) => levels.at(index - BAR_COUNT) ?? 0);
     return (

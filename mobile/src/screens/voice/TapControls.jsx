@@ -1,10 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { IconButton } from '../../components/IconButton';
-import { Touchable } from '../../components/Touchable';
 import { tones, TOUCH_TARGET } from '../../constants/theme';
-import { GradientIcon } from './GradientIcon';
 import { RecordingMeter } from './RecordingMeter';
+import { SendButton } from './SendButton';
 import { VoicePlayer } from './VoicePlayer';
 
 function ToneButton({ tone, ...props }) {
@@ -25,9 +24,7 @@ export function TapControls({ recording, clip, onDiscard, onStop, onSend }) {
                     <ToneButton icon="stop-circle" tone="blue" label={t('voice.stop')} onPress={onStop} />
                 </>
             )}
-            <Touchable aria-label={t('voice.send')} onPress={onSend}>
-                <GradientIcon icon="send" />
-            </Touchable>
+            <SendButton label={t('voice.send')} onPress={onSend} />
         </>
     );
 }

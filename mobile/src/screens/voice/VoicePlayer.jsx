@@ -10,8 +10,8 @@ import { SeekBar } from './SeekBar';
 
 const BUTTON_SIZE = 40;
 
-/** `isOwn` selects the colors for the sender's dark bubble. `style` replaces the width that suits a bubble. */
-export function VoicePlayer({ attachment, isOwn, style = styles.bubbleWidth }) {
+/** `isOwn` selects the colors for the sender's dark bubble. */
+export function VoicePlayer({ attachment, isOwn, style }) {
     const { t } = useTranslation();
     const { status, positionS, togglePlayback, seekTo } = useVoicePlayback(attachment);
     const isPlaying = status === 'playing';
@@ -47,7 +47,6 @@ export function VoicePlayer({ attachment, isOwn, style = styles.bubbleWidth }) {
 
 const styles = StyleSheet.create({
     row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-    bubbleWidth: { width: 212 },
     button: {
         width: BUTTON_SIZE,
         height: BUTTON_SIZE,
