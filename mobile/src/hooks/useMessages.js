@@ -1,5 +1,6 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useId, useState } from 'react';
+import { findChannel } from '../storage/queries/channels';
 import {
     findHitAnchor,
     findLatestAnchor,
@@ -18,23 +19,26 @@ const MIN_SPARE_COUNT = 20;
 const SEARCH_DELAY_MS = 200;
 
 // Read once, so that the anchor stays where it is while `lastReadAt` advances.
-function useOpeningAnchor({ id: channelId, lastReadAt }) {
+function useOpeningAnchor(channelId) {
     const { records, userId } = useWorkspace();
     const hasSynced = useSyncState((state) => state.lastSyncAt !== null);
     return useQuery({
         queryKey: ['openingAnchor', channelId, useId()],
-        queryFn: () => findUnreadAnchor(records, { channelId, userId, lastReadAt }),
+        async queryFn() {
+            // A cached `useChannel` result can predate the read mark of the last visit.
+            const channel = await findChannel(records, { channelId });
+            return findUnreadAnchor(records, { channelId, userId, lastReadAt: channel?.lastReadAt });
+        },
         enabled: hasSynced,
         gcTime: 0,
     });
 }
 
 /** `data` is a `readMessageRange` result that starts around the first unread message. A jump sets a new `anchor.key`. */
-export function useMessages(channel) {
-    const channelId = channel.id;
+export function useMessages(channelId) {
     const { records } = useWorkspace();
     const { createId } = useServices();
-    const anchorQuery = useOpeningAnchor(channel);
+    const anchorQuery = useOpeningAnchor(channelId);
     const [range, setRange] = useState(FIRST_PAGE_LIMITS);
     const params = { channelId, anchor: anchorQuery.data, ...range };
     const rangeQuery = useRecordQuery({

@@ -21,7 +21,7 @@ function ChatThread({ channel, draft, hitId }) {
     const navigation = useNavigation();
     const bottomInset = useBottomInset();
     const handleError = useErrorHandler();
-    const query = useMessages(channel);
+    const query = useMessages(channel.id);
     const listRef = useRef(null);
     const [selection, setSelection] = useState(null);
     useOpenChannel(channel.id);

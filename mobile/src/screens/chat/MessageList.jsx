@@ -10,6 +10,7 @@ import { JumpToLatestButton } from './JumpToLatestButton';
 import { MessageRow } from './MessageRow';
 import { buildMessageRows } from './messageRows';
 import { useEndOnResize } from './useEndOnResize';
+import { useInitialPosition } from './useInitialPosition';
 import { useReadMarks } from './useReadMarks';
 
 const JUMP_BUTTON_DELAY_MS = 300;
@@ -40,11 +41,13 @@ export function MessageList({ listRef, channel, query, onSelect, onJumpToLatest 
     const getUser = useUserLookup();
     const { messages, hasNewer } = query.data;
     const rows = useMemo(() => buildMessageRows(query.data, timeZone), [query.data, timeZone]);
+    const initialIndex = findInitialIndex(rows);
+    const isPositioned = useInitialPosition(listRef, initialIndex);
     const { trackScroll, restoreEnd } = useEndOnResize(listRef);
     const [visibleSentAt, setVisibleSentAt] = useState('');
     const [isEndVisible, setIsEndVisible] = useState(true);
     const showsJumpButton = useDebouncedValue(hasNewer || !isEndVisible, JUMP_BUTTON_DELAY_MS);
-    const readUntil = useReadMarks(channel, visibleSentAt);
+    const readUntil = useReadMarks(channel, isPositioned ? visibleSentAt : '');
     const unreadCount = messages.filter(({ senderId, sentAt }) => senderId !== userId && sentAt > readUntil).length;
 
     function trackVisibleRows() {
@@ -83,9 +86,9 @@ export function MessageList({ listRef, channel, query, onSelect, onJumpToLatest 
                         onOpenPhoto={openPhoto}
                     />
                 )}
-                initialScrollIndex={findInitialIndex(rows)}
-                maintainVisibleContentPosition={hasNewer ? FIXED_POSITION : FOLLOWING_POSITION}
-                onStartReached={query.loadOlder}
+                initialScrollIndex={initialIndex}
+                maintainVisibleContentPosition={isPositioned && !hasNewer ? FOLLOWING_POSITION : FIXED_POSITION}
+                onStartReached={isPositioned ? query.loadOlder : undefined}
                 onStartReachedThreshold={1}
                 onEndReached={query.loadNewer}
                 onEndReachedThreshold={1}
