@@ -1,6 +1,7 @@
 import { createSiteWithDefect, submitStatus } from '@chalkline/server/test/defects/defectFixtures';
 import { expectNoText, expectText, fillField, launchApp, openDeepLink, pressControl, takePhotos } from '../support/app';
 import { server } from '../support/server';
+import { stallRequest } from '../sync/support/faults';
 
 async function openDefect(user, defect, options) {
     const phone = await launchApp(user, options);
@@ -19,6 +20,19 @@ test('shows before and after once the repair is reported with a photo', async ()
 
     await expectText('Before');
     await expectText('After');
+});
+
+test('shows how much of a full-size photo has loaded', async () => {
+    const { worker, defect } = await createSiteWithDefect(server);
+    const phone = await openDefect(worker, defect);
+    jest.spyOn(phone.files, 'downloadFile').mockImplementation(({ signal, onProgress }) => {
+        onProgress(0.4);
+        return stallRequest({ config: { signal } });
+    });
+
+    await pressControl('Photo 1 of 1');
+
+    await expectText('Loading in full size: 40%');
 });
 
 test('shows a reopening and its reason as one entry', async () => {

@@ -60,7 +60,7 @@ defineScene('viewing a photo that is not on the phone', async (app) => {
     await app.openProject('Hall 3', 'defects');
     await app.pressText('Live wires in open junction box');
     await app.pressControl(new RegExp(app.t('photos.position', { position: 1, total: '\\d+' })));
-    await app.expectText(app.t('photos.downloading'));
+    await app.expectText(app.t('photos.downloading', { percent: 0 }));
     await app.capture('photo-viewer-loading');
     await (await pendingRoute).abort();
     await app.expectText(app.t('photos.notDownloaded'));

@@ -41,8 +41,8 @@ defineScene('pins on a plan', async (app) => {
     await app.capture('plan');
     await app.pressControl(new RegExp(app.t('plans.cluster', { count: 0 }).replace('0', '\\d')));
     await app.capture('plan-zoomed');
-    await app.pressControl(/Crack in plaster ·/);
     await panPlan(app);
+    await app.pressControl(/Crack in plaster ·/);
     await app.capture('plan-card');
     await app.pressControl('Crack in plaster');
     await app.capture('plan-excerpt');
@@ -99,7 +99,7 @@ defineScene('managing plans', async (app) => {
 defineScene('removing the last plan', async (app) => {
     // Only thumbnails arrive, because their URLs have a query.
     await app.page.route(/\/files\/[^?]+$/, (route) => route.abort());
-    await openPlans(app, LOGINS.admin, 'Harbour');
+    await openPlans(app, LOGINS.admin, 'Harbour Quarter, Block B');
     await app.setOffline(true);
     await app.expectText(app.t('plans.notDownloaded'));
     await app.capture('plan-not-downloaded');

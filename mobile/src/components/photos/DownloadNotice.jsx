@@ -1,12 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { radii, spacing } from '../../constants/theme';
 import { useIsAvailableOffline } from '../../hooks/useDocument';
 import { useDownloadProgress, useMediaUri } from '../../hooks/useMedia';
-import { AppText } from '../AppText';
 import { Banner } from '../Banner';
-import { Card } from '../Card';
-import { ProgressBar } from '../ProgressBar';
+import { ProgressCard } from '../ProgressCard';
 
 /** Explains why only the thumbnail of `storageKey` shows. A failed download repeats by itself. */
 export function DownloadNotice({ storageKey, failureMessage }) {
@@ -23,13 +19,6 @@ export function DownloadNotice({ storageKey, failureMessage }) {
         return <Banner tone="amber" icon="cloud-off" message={failureMessage} />;
     }
     return (
-        <Card style={styles.card}>
-            <AppText variant="control">{t('photos.downloading')}</AppText>
-            <ProgressBar fraction={fraction} label={t('photos.downloading')} />
-        </Card>
+        <ProgressCard fraction={fraction} label={t('photos.downloading', { percent: Math.round(fraction * 100) })} />
     );
 }
-
-const styles = StyleSheet.create({
-    card: { gap: spacing.sm, padding: spacing.md, borderRadius: radii.input },
-});

@@ -5,16 +5,14 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { z } from 'zod';
-import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
 import { BottomBar } from '../../components/BottomBar';
 import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
 import { FormContent } from '../../components/form/FormContent';
 import { LeaveGuard } from '../../components/form/LeaveGuard';
 import { TextField } from '../../components/form/TextField';
 import { Header } from '../../components/Header';
-import { ProgressBar } from '../../components/ProgressBar';
+import { ProgressCard } from '../../components/ProgressCard';
 import { Screen } from '../../components/Screen';
 import { useAction } from '../../hooks/useAction';
 import { useDraftForm } from '../../hooks/useDraftForm';
@@ -35,12 +33,7 @@ function UploadProgress({ fraction }) {
     const { t } = useTranslation();
     const label =
         fraction < 1 ? t('plans.add.uploading', { percent: Math.round(fraction * 100) }) : t('plans.add.rendering');
-    return (
-        <Card>
-            <AppText variant="control">{label}</AppText>
-            <ProgressBar fraction={fraction} label={label} />
-        </Card>
-    );
+    return <ProgressCard fraction={fraction} label={label} />;
 }
 
 export function AddPlanForm({ project, draft }) {
