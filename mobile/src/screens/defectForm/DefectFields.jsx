@@ -18,11 +18,13 @@ export function DefectFields({ title, project, form, canAssign, savedCount, defa
     const { control } = form;
     // A draft can hold a pin on a plan that has since been removed.
     const hasPin = Boolean(useWatch({ control, name: 'pin' }));
+    const hasPhotos = useWatch({ control, name: 'photos' }).length > 0;
     return (
         <>
             <PhotoField
                 control={control}
                 name="photos"
+                hint={hasPhotos && t('defectForm.photoHint')}
                 cameraTitle={title}
                 cameraSubtitle={joinDetails([
                     project.name,
