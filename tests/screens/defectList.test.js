@@ -145,7 +145,7 @@ test('links to the plans of a project without defects', async () => {
     await launchApp(lead);
     await openProject('Hall 3', 'Defects');
 
-    await pressControl(/Plans/);
+    await pressControl('Plans');
 
     await expectText('No plans yet');
 });
@@ -161,7 +161,8 @@ test('reassigns the selected defects', async () => {
     await selectBothDefects();
 
     await pressControl('Reassign');
-    await pressControl('Lena Lead');
+    await pressControl('Lena Lead', 'checkbox');
+    await pressControl('Done');
     await pressControl('Assign');
 
     await expectText('2 defects reassigned');

@@ -37,10 +37,12 @@ defineScene('several defects at once', async (app) => {
     await app.pressControl('Pipe opening not fire-stopped', 'checkbox');
     await app.capture('defects-selection');
     await app.pressControl(app.t('defects.bulk.reassign.action'));
-    await app.pressControl('Marek Kowalski');
+    await app.pressControl('Marek Kowalski', 'checkbox');
     await app.capture('defects-reassign');
+    await app.pressControl(app.t('common.done'));
+    await app.capture('defects-reassign-confirm');
     await app.pressControl(app.t('common.close'));
-    await app.findText(app.t('defects.bulk.reassign.title')).waitFor({ state: 'hidden' });
+    await app.findText(app.t('defects.bulk.reassign.question', { count: 3 })).waitFor({ state: 'hidden' });
     await app.pressControl(app.t('defects.bulk.close.action'));
     await app.capture('defects-close');
     await app.pressControl(app.t('defects.bulk.close.confirm', { count: 1 }));
@@ -68,6 +70,7 @@ defineScene('checking a repair', async (app) => {
     await app.pressControl(app.t('defects.comment.open.submit'));
     await app.findText(app.t('defects.history.created')).scrollIntoViewIfNeeded();
     await app.capture('defect-history');
+    await app.findText(app.t('defects.statusSaved.open')).waitFor({ state: 'hidden' });
     await refuseLastWrite(app);
     await app.findText(app.t('sync.banner.failed')).scrollIntoViewIfNeeded();
     await app.capture('defect-not-sent');

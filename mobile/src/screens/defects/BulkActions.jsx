@@ -65,6 +65,7 @@ export function BulkActions({ selection, listQuery }) {
             {openAction === 'reassign' && (
                 <ReassignSheet
                     projects={defects.map(getProject)}
+                    defectCount={countApplicableDefects('reassign')}
                     isBusy={applyAction.isPending}
                     onConfirm={(responsibleIds) => applyAction.run('reassign', { responsibleIds })}
                     onClose={closeSheet}

@@ -12,13 +12,13 @@ import { useBulkRules } from './useBulkRules';
 import { useSelection } from './useSelection';
 
 /** A screen of defects, of which several can be selected. `renderHeader` receives the button that starts that. */
-export function DefectListLayout({ query, renderHeader, listHeader, emptyState, floatingButton, showsProject }) {
+export function DefectListLayout({ query, renderHeader, listHeader, emptyState, bottomActions, showsProject }) {
     const { t } = useTranslation();
     const selection = useSelection();
     const defects = query.data ?? [];
     const { canChange } = useBulkRules();
     const canSelect = defects.some(canChange) || selection.isActive;
-    const showsFloatingButton = Boolean(floatingButton) && !selection.isActive;
+    const showsBottomActions = Boolean(bottomActions) && !selection.isActive;
     const firstClosedDefect = defects.find(({ status }) => status === 'closed');
     const selectButton = canSelect && !selection.isActive && (
         <IconButton icon="check-square" label={t('defects.bulk.select')} onPress={selection.start} />
@@ -31,7 +31,7 @@ export function DefectListLayout({ query, renderHeader, listHeader, emptyState, 
                 query={query}
                 header={listHeader}
                 emptyState={emptyState}
-                bottomClearance={showsFloatingButton ? FLOATING_BUTTON_CLEARANCE : 0}
+                bottomClearance={showsBottomActions ? FLOATING_BUTTON_CLEARANCE : 0}
                 renderItem={(defect) => (
                     <View style={styles.item}>
                         {defect === firstClosedDefect && <SectionHeader title={t('defects.closedSection')} />}
@@ -43,7 +43,7 @@ export function DefectListLayout({ query, renderHeader, listHeader, emptyState, 
                     </View>
                 )}
             />
-            {showsFloatingButton && floatingButton}
+            {showsBottomActions && bottomActions}
             {selection.isActive && <BulkActions selection={selection} listQuery={query} />}
         </Screen>
     );
