@@ -1,7 +1,7 @@
-import { createSite } from '@chalkline/server/test/support/fixtures';
+import { buildDefectPayload, createSite } from '@chalkline/server/test/support/fixtures';
 import { expectText, launchApp, openDeepLink, pressControl } from '../support/app';
 import { server } from '../support/server';
-import { reconnectPhone, saveNote } from '../sync/support/actions';
+import { buildCreateWrite, reconnectPhone, saveNote, saveWrites } from '../sync/support/actions';
 import { listServerFileNames } from '../sync/support/inspection';
 
 async function openSyncWithNotes(names) {
@@ -56,4 +56,39 @@ test('discards a refused change only after a confirmation', async () => {
     await pressControl('Discard for good');
 
     await expectText('Everything is sent');
+});
+
+test('says why "Sync now" failed', async () => {
+    await openSyncWithNotes(['Scaffold']);
+
+    await pressControl('Sync now');
+
+    await expectText(/the server cannot be reached/);
+});
+
+describe('a comment on a refused defect', () => {
+    async function viewRefusedDefect() {
+        const { admin, worker, project, phone } = await openSyncWithNotes([]);
+        const defect = buildCreateWrite('defects', await buildDefectPayload(worker, project));
+        const comment = { projectId: project.id, defectId: defect.docId, text: 'The tiler comes on Monday.' };
+        await saveWrites(phone, [defect]);
+        await saveWrites(phone, [buildCreateWrite('defectEvents', comment)]);
+        await admin.updateRecord('projects', project.id, { removeMemberIds: [worker.id] });
+        await reconnectPhone(phone);
+        await pressControl('View');
+    }
+
+    test('is shown with the defect', async () => {
+        await viewRefusedDefect();
+
+        await expectText('The tiler comes on Monday.');
+    });
+
+    test('is counted before both are discarded', async () => {
+        await viewRefusedDefect();
+
+        await pressControl('Discard');
+
+        await expectText('1 later change depends on it and is deleted too.');
+    });
 });

@@ -1,51 +1,37 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
 import { BottomBar } from '../../components/BottomBar';
 import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { Header } from '../../components/Header';
-import { ListRow } from '../../components/ListRow';
-import { PhotoGrid } from '../../components/photos/PhotoGrid';
-import { RowGroup } from '../../components/RowGroup';
+import { RecordList } from '../../components/RecordList';
 import { Screen } from '../../components/Screen';
-import { ScrollContent } from '../../components/ScrollContent';
 import { SectionHeader } from '../../components/SectionHeader';
 import { useAction } from '../../hooks/useAction';
 import { useSyncState, useWorkspace } from '../../hooks/useWorkspace';
-import { hasRecordScreen, openRecord } from '../../navigation/recordLinks';
-import { useChangeDescription } from './useChangeDescription';
+import { ChangeDetails } from './ChangeDetails';
+import { splitChange } from './splitChange';
 import { useRefusalText } from './useRefusalText';
 
 function ChangeContent({ change }) {
     const { t } = useTranslation();
-    const navigation = useNavigation();
-    const { record, icon, title, timeText, texts, photos } = useChangeDescription(change);
     const reason = useRefusalText(change.error);
-    const target = { collection: change.mainItem.collection, id: change.mainItem.docId };
-    const canOpen = Boolean(record) && hasRecordScreen(target);
+    const { failedChange, dependentChanges } = splitChange(change);
     return (
-        <ScrollContent>
-            <Banner message={reason} />
-            <RowGroup>
-                <ListRow
-                    icon={icon}
-                    title={title}
-                    subtitle={timeText}
-                    onPress={canOpen ? () => openRecord(navigation, target) : undefined}
-                />
-            </RowGroup>
-            {texts.length + photos.length > 0 && (
-                <Card>
-                    <SectionHeader title={t('sync.content')} />
-                    {texts.length > 0 && <AppText selectable>{texts.join('\n\n')}</AppText>}
-                    {photos.length > 0 && <PhotoGrid photos={photos} />}
-                </Card>
-            )}
-        </ScrollContent>
+        <RecordList
+            query={{ data: dependentChanges }}
+            header={
+                <>
+                    <Banner message={reason} />
+                    <ChangeDetails change={failedChange} />
+                    {dependentChanges.length > 0 && <SectionHeader title={t('sync.dependents')} />}
+                </>
+            }
+            renderItem={(dependentChange) => <ChangeDetails change={dependentChange} />}
+            ListEmptyComponent={null}
+        />
     );
 }
 
@@ -53,6 +39,7 @@ function ChangeActions({ change }) {
     const { t } = useTranslation();
     const { retryChanges, discardChange } = useWorkspace();
     const [isConfirming, setIsConfirming] = useState(false);
+    const dependentCount = splitChange(change).dependentChanges.length;
     const retry = useAction(() => retryChanges([change]));
     const discard = useAction(() => discardChange(change));
     return (
@@ -60,7 +47,7 @@ function ChangeActions({ change }) {
             <BottomBar>
                 <Button
                     variant="danger"
-                    icon="trash-2"
+
                     label={t('common.discard')}
                     onPress={() => setIsConfirming(true)}
                 />
@@ -74,7 +61,15 @@ function ChangeActions({ change }) {
                     confirmLabel={t('sync.discard.confirm')}
                     onConfirm={discard.run}
                     onClose={() => setIsConfirming(false)}
-                />
+                >
+                    {dependentCount > 0 && (
+                        <Banner
+                            tone="amber"
+                            icon="alert-triangle"
+                            message={t('sync.discard.dependents', { count: dependentCount })}
+                        />
+                    )}
+                </ConfirmSheet>
             )}
         </>
     );
