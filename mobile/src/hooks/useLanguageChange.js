@@ -1,26 +1,18 @@
-import { isRequestError } from '../api/errors';
-import { saveUnsentLocale, sendUnsentLocale } from '../runtime/unsentLocale';
-import { useErrorHandler } from './useErrorHandler';
+import { saveUnsentLocale } from '../runtime/unsentLocale';
+import { useAction } from './useAction';
 import { useRuntime } from './useRuntime';
 import { useWorkspace } from './useWorkspace';
 
-/** Returns `changeLanguage(locale)`. A failed request is not an error, because the next sync repeats it. */
+/** Returns `changeLanguage(locale)`, which also works offline and signed out. */
 export function useLanguageChange() {
     const { setLanguage } = useRuntime();
     const workspace = useWorkspace();
-    const handleError = useErrorHandler();
-
-    return async function changeLanguage(locale) {
-        try {
-            await setLanguage(locale);
-            if (workspace) {
-                await saveUnsentLocale(workspace.records, locale);
-                await sendUnsentLocale(workspace);
-            }
-        } catch (error) {
-            if (!isRequestError(error)) {
-                handleError(error);
-            }
+    const languageChange = useAction(async (locale) => {
+        await setLanguage(locale);
+        if (workspace) {
+            await saveUnsentLocale(workspace.records, locale);
+            workspace.sync.sendQueuedItems();
         }
-    };
+    });
+    return languageChange.run;
 }

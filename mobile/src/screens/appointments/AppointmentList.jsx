@@ -87,7 +87,7 @@ export function AppointmentList({ project }) {
                 bottomClearance={canAdd ? FLOATING_BUTTON_CLEARANCE : 0}
                 renderItem={(appointment) => <AppointmentCard appointment={appointment} showsProject={!project} />}
             />
-            {canAdd && <NewAppointmentButton projects={managedProjects} />}
+            {canAdd && !query.isError && <NewAppointmentButton projects={managedProjects} />}
         </>
     );
 }

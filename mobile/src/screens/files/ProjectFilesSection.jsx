@@ -70,6 +70,9 @@ export function ProjectFilesSection({ project, renderHeader }) {
         [query.data, isList, timeZone],
     );
 
+    // The floating button would cover the button of the error and no-results states.
+    const hidesAddButton = query.isError || (hasFiles && rows.length === 0);
+
     function showNewestFiles() {
         setFilter(EMPTY_FILE_FILTER);
         listRef.current.scrollToTop();
@@ -106,7 +109,7 @@ export function ProjectFilesSection({ project, renderHeader }) {
                     )
                 }
             />
-            <AddFileButton project={project} isHidden={hasFiles && rows.length === 0} onAdd={showNewestFiles} />
+            <AddFileButton project={project} isHidden={hidesAddButton} onAdd={showNewestFiles} />
         </Screen>
     );
 }

@@ -26,15 +26,16 @@ export function ProjectCard({ project }) {
                 <Photo photo={coverPhoto} placeholderIcon="layers" style={styles.cover} />
                 <View style={styles.fill}>
                     <View style={styles.row}>
-                        <View style={styles.fill}>
-                            <SyncCaption syncState={project.syncState} details={[project.number]} />
-                        </View>
+                        <AppText variant="caption" secondary numberOfLines={1} style={styles.fill}>
+                            {project.number}
+                        </AppText>
                         <ProjectStatusChip status={project.status} />
                     </View>
-                    <AppText variant="cardTitle" numberOfLines={2}>
+                    <AppText variant="cardTitle" numberOfLines={3}>
                         {project.name}
                     </AppText>
                     {project.address !== '' && <IconText icon="map-pin">{project.address}</IconText>}
+                    {project.syncState && <SyncCaption syncState={project.syncState} />}
                 </View>
             </View>
             <View style={styles.row}>

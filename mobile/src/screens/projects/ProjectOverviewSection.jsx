@@ -1,6 +1,8 @@
 import { canManageProjects } from '@chalkline/domain/permissions/projects';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { IconButton } from '../../components/IconButton';
 import { ListRow } from '../../components/ListRow';
@@ -9,6 +11,7 @@ import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
 import { SectionHeader } from '../../components/SectionHeader';
 import { SyncBanner } from '../../components/SyncState';
+import { spacing } from '../../constants/theme';
 import { useCurrentUser } from '../../hooks/useWorkspace';
 import { NextAppointment } from '../appointments/NextAppointment';
 import { DefectProgress } from './DefectProgress';
@@ -26,6 +29,10 @@ function ProjectDetails({ project }) {
     ];
     return (
         <RowGroup>
+            {/* The header cuts off a long name. */}
+            <AppText variant="cardTitle" selectable style={styles.name}>
+                {project.name}
+            </AppText>
             {rows
                 .filter(({ title }) => title !== '')
                 .map((row) => (
@@ -64,3 +71,7 @@ export function ProjectOverviewSection({ project, renderHeader }) {
         </Screen>
     );
 }
+
+const styles = StyleSheet.create({
+    name: { paddingVertical: spacing.md },
+});

@@ -34,18 +34,16 @@ function UserList({ query }) {
     const listHeader = (
         <>
             <ConnectionNotice />
-            {hasOtherUsers && (
-                <PillRow>
-                    {Object.keys(USER_FILTERS).map((filterName) => (
-                        <Pill
-                            key={filterName}
-                            label={t(`users.filters.${filterName}`)}
-                            isSelected={filterName === filter.filterName}
-                            onPress={() => setFilter({ ...filter, filterName })}
-                        />
-                    ))}
-                </PillRow>
-            )}
+            <PillRow>
+                {Object.keys(USER_FILTERS).map((filterName) => (
+                    <Pill
+                        key={filterName}
+                        label={t(`users.filters.${filterName}`)}
+                        isSelected={filterName === filter.filterName}
+                        onPress={() => setFilter({ ...filter, filterName })}
+                    />
+                ))}
+            </PillRow>
         </>
     );
 
@@ -75,7 +73,7 @@ function UserList({ query }) {
             <RecordList
                 query={query}
                 items={matches}
-                header={listHeader}
+                header={hasOtherUsers ? listHeader : null}
                 bottomClearance={FLOATING_BUTTON_CLEARANCE}
                 renderItem={(user) => <UserCard user={user} />}
                 emptyState={<NoResults onReset={() => setFilter(DEFAULT_FILTER)} />}
