@@ -88,6 +88,21 @@ describe('the profile', () => {
 
         await expectText('Profil und Passwort');
     });
+
+    test('sends a language that was chosen offline after a restart', async () => {
+        const admin = await createAdmin(server);
+        const phone = await launchAtMore(admin);
+        phone.setOnline(false);
+        await pressControl(/^Language/);
+        await pressControl('Deutsch');
+        await expectText('Profil und Passwort');
+
+        await restartApp(phone);
+        phone.setOnline(true);
+        await phone.syncNow();
+
+        expect((await admin.getJson('/me')).user.locale).toBe('de');
+    });
 });
 
 describe('changing the password', () => {

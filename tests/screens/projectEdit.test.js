@@ -107,3 +107,27 @@ describe('the cover photo', () => {
         await expectSavedProject(site, { coverPhotoId: null });
     });
 });
+
+test('discarding a restored draft brings back the saved values', async () => {
+    const site = await createSite(server);
+    await openEditor(site);
+    await fillField('Name', 'Hall 9');
+    await pressControl('Close');
+    await pressControl('Keep draft');
+    await openDeepLink(`projects/${site.project.id}/edit`);
+
+    await pressControl('Discard');
+    await pressControl('Discard');
+
+    expect(await screen.findByDisplayValue('Hall 3')).toBeOnTheScreen();
+});
+
+test('the list leads to the completed projects when it has no other', async () => {
+    const { admin } = await createSite(server, { status: 'completed' });
+    await launchApp(admin);
+    await pressControl('Projects', 'tab');
+
+    await pressControl('Show completed');
+
+    await expectText('Hall 3');
+});

@@ -146,6 +146,20 @@ describe('a user', () => {
         await postLogin(worker).expect(403);
     });
 
+    test('is added to a project, which keeps its other members', async () => {
+        const { admin, project } = await createSite(server);
+        const colleague = await createUser(admin);
+        const phone = await launchAtPath(admin, `users/${colleague.id}`);
+
+        await pressControl('Add to a project');
+        await pressControl(/^Hall 3/);
+        await expectText('Added to Hall 3');
+        await phone.syncNow();
+
+        const { memberIds } = await admin.getJson(`/projects/${project.id}`);
+        expect(new Set(memberIds)).toEqual(new Set([...project.memberIds, colleague.id]));
+    });
+
     test('gets a new sign-in code', async () => {
         const { admin, worker } = await createSite(server);
         await launchAtPath(admin, `users/${worker.id}`);

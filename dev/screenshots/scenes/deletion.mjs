@@ -28,6 +28,9 @@ defineScene('deletion requests', async (app) => {
     await app.capture('deletion-requests');
     await app.pressControl(app.t('deletion.requests.eraseNow'));
     await app.capture('deletion-requests-confirm');
+    await app.pressControl(app.t('deletion.requests.saveTimesheet'));
+    await app.expectText(app.t('team.timesheet.share'));
+    await app.capture('deletion-timesheet');
 });
 
 defineScene('deletion in an organization of one admin', async (app) => {

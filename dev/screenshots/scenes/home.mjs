@@ -1,4 +1,4 @@
-import { DEMO_PASSWORD, LOGINS } from '../../demo/logins.mjs';
+import { LOGINS } from '../../demo/logins.mjs';
 import { defineScene } from '../scene.mjs';
 
 defineScene('home of a lead', async (app) => {
@@ -45,13 +45,4 @@ defineScene('home of an admin with a first project', async (app) => {
     await app.pressControl(app.t('appointments.all'));
     await app.expectText(app.t('appointments.empty.upcoming.title'));
     await app.capture('appointments-empty');
-});
-
-defineScene('home before the first sync', async (app) => {
-    await app.page.route('**/sync*', () => {});
-    await app.submitSignIn(LOGINS.lead.identifier, DEMO_PASSWORD);
-    await app.expectText(app.t('sync.status.loading.badge'));
-    await app.capture('home-loading');
-    await app.setOffline(true);
-    await app.capture('home-unreachable');
 });

@@ -66,3 +66,15 @@ defineScene('no projects', async (app) => {
     await app.expectText(app.t('common.notFound.title'));
     await app.capture('not-found');
 });
+
+defineScene('only completed projects', async (app) => {
+    await app.signIn(LOGINS.emptyAdmin);
+    await app.setOffline(true);
+    await app.pressControl(app.t('common.tabs.Projects'), 'tab');
+    await app.pressControl(app.t('projects.new'));
+    await app.fillField(app.t('projects.fields.name'), 'Hall 1');
+    await app.pressControl(app.t('projects.status.completed'), 'radio');
+    await app.pressControl(app.t('common.save'));
+    await app.expectText(app.t('projects.onlyCompleted.title'));
+    await app.capture('projects-only-completed');
+});

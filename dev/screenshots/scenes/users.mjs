@@ -1,3 +1,4 @@
+import { DELETED_USER_NAME } from '@chalkline/domain/deletion';
 import { LOGINS } from '../../demo/logins.mjs';
 import { defineScene } from '../scene.mjs';
 
@@ -5,7 +6,7 @@ import { defineScene } from '../scene.mjs';
 const USER_OVERRIDES = {
     ana: { hasPassword: false },
     emre: { active: false },
-    finn: { displayName: 'Deleted user', username: null, personnelNumber: null, active: false },
+    finn: { displayName: DELETED_USER_NAME, username: null, personnelNumber: null, active: false },
 };
 
 async function overrideSyncedUsers(route) {
@@ -31,7 +32,7 @@ defineScene('user list and account states', async (app) => {
     await app.capture('users-list');
     await app.page.unrouteAll({ behavior: 'wait' });
     await app.pressControl(app.t('users.filters.disabled'));
-    await app.pressText('Deleted user');
+    await app.pressText(app.t('users.deletedName'));
     await app.capture('users-detail-anonymized');
     await app.pressControl(app.t('common.back'));
     await app.setOffline(true);
@@ -55,6 +56,9 @@ defineScene('user detail', async (app) => {
     await app.pressText(app.t('users.disable.action'));
     await app.capture('users-disable');
     await app.pressControl(app.t('common.cancel'));
+    await app.pressControl(app.t('users.projects.add'));
+    await app.capture('users-add-to-project');
+    await app.pressControl(app.t('common.close'));
     await app.pressControl(app.t('users.edit.action'));
     await app.capture('users-edit');
 });

@@ -1,11 +1,16 @@
-import { createAdmin, createSite } from '@chalkline/server/test/support/fixtures';
+import { buildNotePayload, createAdmin, createSite } from '@chalkline/server/test/support/fixtures';
 import { waitUntil } from '@chalkline/server/test/support/waitUntil';
+import { createClosedEntry } from '@chalkline/server/test/timeEntries/entryFixtures';
 import { expectNoText, expectText, launchApp, openDeepLink, pressControl } from '../../support/app';
 import { createSignedInPhone } from '../../support/phone';
 import { server } from '../../support/server';
 
 function postDeletionRequest(user) {
     return user.request('post', '/me/deletion-request').expect(200);
+}
+
+function createWorkDay(user, project, date) {
+    return createClosedEntry(user, project, { clockIn: `${date}T07:00:00.000Z`, clockOut: `${date}T12:00:00.000Z` });
 }
 
 test('acceptance check 11: a deletion request is recorded, reaches the admin and shows in the profile', async () => {
@@ -62,6 +67,39 @@ test('an admin confirms a request early', async () => {
 
     await expectText('No open requests');
     expect(await admin.getJson(`/users/${worker.id}`)).toMatchObject({ displayName: 'Deleted user', email: null });
+});
+
+test("an admin saves all of the requester's hours, and nobody else's, before erasing", async () => {
+    const { admin, lead, worker, project } = await createSite(server);
+    await createWorkDay(worker, project, '2021-03-01');
+    await createWorkDay(lead, project, '2022-03-01');
+    await createWorkDay(worker, project, '2024-03-01');
+    await postDeletionRequest(worker);
+    const phone = await launchApp(admin);
+    await openDeepLink('deletion-requests');
+
+    await pressControl('Save the timesheet first');
+    await pressControl('Share timesheet');
+    await pressControl('Share CSV');
+
+    const { bytes } = await waitUntil(() => phone.deviceState.getState().sharedItems[0]);
+    expect(
+        Buffer.from(bytes)
+            .toString()
+            .match(/\d{4}-03-01/g),
+    ).toEqual(['2021-03-01', '2024-03-01']);
+});
+
+test("a colleague reads an erased author's name in their own language", async () => {
+    const { admin, lead, worker, project } = await createSite(server);
+    const note = await worker.createRecord('fileItems', buildNotePayload(project));
+    await postDeletionRequest(worker);
+    await admin.request('post', `/users/${worker.id}/anonymize`).expect(200);
+    await launchApp(lead, { language: 'de' });
+
+    await openDeepLink(`files/${note.id}`);
+
+    await expectText('Gelöschte Person');
 });
 
 test("the last admin's request shows as waiting and cannot be confirmed", async () => {
