@@ -3,7 +3,13 @@ import { REQUEST_TIMEOUT_MS } from './http';
 import { createStallTimer } from './stallTimer';
 
 // A failed download has a status, but no body that could name its error.
-const DOWNLOAD_ERROR_CODES = { 401: 'invalid_token', 403: 'forbidden', 404: 'not_found' };
+const DOWNLOAD_ERROR_CODES = {
+    401: 'invalid_token',
+    403: 'forbidden',
+    404: 'not_found',
+    413: 'too_many_entries',
+    501: 'needs_real_server',
+};
 // Progress counts the bytes in the socket's send buffer, which a slow connection takes long to drain.
 const RESPONSE_TIMEOUT_MS = 60_000;
 

@@ -1,5 +1,8 @@
 import { publishEvents } from '../realtime/events.js';
 
+const READ_MODE = 'ISOLATION LEVEL REPEATABLE READ READ ONLY';
+const WRITE_MODE = 'ISOLATION LEVEL READ COMMITTED';
+
 const statementNames = new Map();
 
 // A named statement is parsed once per connection.
@@ -27,7 +30,12 @@ async function runTransaction(pool, orgId, mode, task) {
         );
         const query = (text, values) => client.query({ name: getStatementName(text), text, values });
         const result = await runPipelined(begun, task({ orgId, query }));
-        await client.query('COMMIT');
+        if (mode === WRITE_MODE) {
+            await client.query('COMMIT');
+        } else {
+            // A read is complete without its COMMIT, which the connection's next statement queues behind.
+            client.query('COMMIT').catch(() => {});
+        }
         return result;
     } catch (error) {
         await client.query('ROLLBACK').catch((rollbackError) => {
@@ -51,7 +59,7 @@ async function advanceClock(transaction) {
 
 /** Runs `task({ orgId, query })` on one snapshot of an organization's rows. */
 export function runReadTransaction(context, orgId, task) {
-    return runTransaction(context.pool, orgId, 'ISOLATION LEVEL REPEATABLE READ READ ONLY', task);
+    return runTransaction(context.pool, orgId, READ_MODE, task);
 }
 
 /**
@@ -60,7 +68,7 @@ export function runReadTransaction(context, orgId, task) {
  */
 export async function runWriteTransaction(context, orgId, task) {
     return context.writeQueue.enqueueWrite(orgId, () =>
-        runTransaction(context.pool, orgId, 'ISOLATION LEVEL READ COMMITTED', async (connection) => {
+        runTransaction(context.pool, orgId, WRITE_MODE, async (connection) => {
             const transaction = { ...connection, changedAt: await advanceClock(connection), events: [] };
             const result = await task(transaction);
             await publishEvents(transaction);
