@@ -62,14 +62,22 @@ test('all codes are shared as one file', async () => {
     expect(Buffer.from(bytes).toString().match(CODE_PATTERN)).toHaveLength(2);
 });
 
-test('going back from the codes needs a confirmation', async () => {
+test('the codes stay when going back is cancelled', async () => {
     await importCrew();
 
     await pressControl('Back');
-    await expectText('Have you shared the codes?');
-    await expectText('2 people imported');
+    await pressControl('Cancel');
 
+    await expectText('2 people imported');
+});
+
+test('the codes close when going back is confirmed', async () => {
+    await importCrew();
+
+    await pressControl('Back');
     await pressControl('Leave');
+
+    await expectNoText('Have you shared the codes?');
     await expectNoText('2 people imported');
 });
 

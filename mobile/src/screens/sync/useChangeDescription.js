@@ -26,6 +26,8 @@ const KIND_ICONS = {
 const TEXT_FIELDS = [
     'title',
     'name',
+    'client',
+    'address',
     'description',
     'locationNote',
     'text',
