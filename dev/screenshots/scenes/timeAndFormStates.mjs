@@ -16,19 +16,14 @@ async function captureLists(app, state) {
     }
 }
 
-async function captureScreen(app, controlName, captureName) {
-    await app.pressControl(controlName);
-    await app.capture(captureName);
-    await app.pressControl(app.t('common.back'));
-}
-
 async function captureScreens(app, state) {
-    const { t } = app;
-    await app.pressControl(t('common.tabs.Home'), 'tab');
-    await captureScreen(app, t('clock.button'), `clock-${state}`);
-    await captureScreen(app, new RegExp(`^${t('approvals.title')}`), `approvals-${state}`);
     await captureLists(app, state);
-    await captureScreen(app, t('forms.templates'), `templates-${state}`);
+    for (const name of ['clock', 'approvals', 'templates']) {
+        await app.openPath(`/${name}`);
+        await app.findControl(app.t('common.back')).waitFor();
+        await app.capture(`${name}-${state}`);
+    }
+    await app.pressControl(app.t('common.back'));
 }
 
 defineScene('time and forms before the first sync', async (app) => {

@@ -26,6 +26,7 @@ function TemplateList({ query }) {
     const [searchText, setSearchText] = useState('');
     const [menuTemplate, setMenuTemplate] = useState(null);
     const templates = query.data;
+    const activeCount = templates.filter(({ active }) => active).length;
     const isSearching = searchText !== '';
 
     const emptyState = isSearching ? (
@@ -38,7 +39,7 @@ function TemplateList({ query }) {
         <Screen>
             <Header
                 title={t('templates.title')}
-                subtitle={t('templates.activeCount', { count: templates.filter(({ active }) => active).length })}
+                subtitle={hasSynced && t('templates.activeCount', { count: activeCount })}
             >
                 {templates.length > SEARCH_THRESHOLD && (
                     <SearchField placeholder={t('templates.search')} value={searchText} onChangeText={setSearchText} />

@@ -44,7 +44,7 @@ export function WeekSection({ userId, initialDate, renderHeader }) {
             <RecordList
                 overlapsHeader
                 query={query}
-                header={<WeekSummary week={week} entries={query.data} onChange={selectDate} />}
+                header={<WeekSummary week={week} entries={query.data} hasError={query.isError} onChange={selectDate} />}
                 renderItem={(entry) => <EntryCard entry={entry} hasPendingRequest={hasPendingRequest(entry)} />}
                 emptyState={<EmptyWeek isOwn={isOwn} isCurrent={isCurrent} onShowCurrent={selectToday} />}
             />

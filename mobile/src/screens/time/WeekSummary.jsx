@@ -53,7 +53,7 @@ function DayBar({ day: { date, workMinutes, absenceMinutes, isRunning }, scaleMi
 }
 
 /** The week's net total above a bar for each day. `entries` is undefined while they load. */
-export function WeekSummary({ week, entries, onChange }) {
+export function WeekSummary({ week, entries, hasError, onChange }) {
     const { t } = useTranslation();
     const { timeZone } = useOrganization();
     const { formatDuration } = useFormatters();
@@ -65,7 +65,7 @@ export function WeekSummary({ week, entries, onChange }) {
     return (
         <Card lead style={styles.card}>
             <PeriodStepper period={week} totalMinutes={entries && hasSynced ? workMinutes : null} onChange={onChange} />
-            {entries?.length !== 0 && (
+            {!hasError && entries?.length !== 0 && (
                 <View style={styles.days}>
                     {days.map((day) => (
                         <DayBar key={day.date} day={day} scaleMinutes={scaleMinutes} />
