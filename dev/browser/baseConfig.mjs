@@ -3,7 +3,7 @@ import path from 'node:path';
 
 const CHROMIUM_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
-export const DATA_DIRECTORY = path.join(import.meta.dirname, '../../.data');
+const DATA_DIRECTORY = path.join(import.meta.dirname, '../../.data');
 export const PREVIEW_DIRECTORY = path.join(DATA_DIRECTORY, 'preview');
 
 export function findChromium() {

@@ -3,7 +3,7 @@ import { createEmitter } from '../utils/emitter';
 import * as statements from './recordStatements';
 
 /** The change event for a write that can touch any collection. */
-export const ALL_COLLECTIONS = null;
+const ALL_COLLECTIONS = null;
 
 const INITIAL_PULL_STATE = {
     since: null,

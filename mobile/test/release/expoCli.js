@@ -4,7 +4,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { promisify } from 'node:util';
 
-export const MOBILE_DIRECTORY = path.join(__dirname, '../..');
+const MOBILE_DIRECTORY = path.join(__dirname, '../..');
 
 const PREBUILD_INPUTS = ['app.config.js', 'assets', 'package.json', 'plugins'];
 const RELEASE_ENVIRONMENT = {

@@ -48,7 +48,7 @@ export async function logOut(context, refreshToken) {
     }
 }
 
-export async function endSession(transaction, { sessionId, userId }) {
+async function endSession(transaction, { sessionId, userId }) {
     await queries.deleteSession(transaction, sessionId);
     queueSessionCheck(transaction, userId);
 }

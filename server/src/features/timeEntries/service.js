@@ -23,7 +23,7 @@ export async function getOwnTimeEntry(transaction, actor, id) {
 }
 
 // A constraint holds the same rule, but cannot name the other entry.
-export async function assertNoOverlap(transaction, entry) {
+async function assertNoOverlap(transaction, entry) {
     const overlappingEntry = await queries.findOverlappingEntry(transaction, entry);
     if (overlappingEntry) {
         throw createOverlapError(overlappingEntry);
