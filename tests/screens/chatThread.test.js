@@ -77,6 +77,22 @@ describe('reading', () => {
         expect(messages.slice(0, 10).map(({ sentAt }) => sentAt)).toContain(lastReadAt);
     });
 
+    test('a thread that was just read opens without the unread marker', async () => {
+        await postMessages(['First']);
+        const phone = await launchThread();
+        await waitForRecord('/channel-states');
+        await postMessages(['Second']);
+        await expectText('Second');
+        await pressControl('Back');
+        await expectNoText('Second');
+        await act(phone.syncNow);
+
+        await openDeepLink(`chat/${site.project.id}`);
+
+        await expectText('Second');
+        expect(screen.queryByRole('heading', { name: 'New messages' })).toBeNull();
+    });
+
     test('"Jump to latest" shows the end of a long unread thread', async () => {
         await postLongThread();
         await launchThread();
