@@ -27,7 +27,17 @@ export async function openOutbox({ keyValueStorage, createId }, { userId, record
 
     /** Returns `item` if it failed, or else the failed item that it needs. */
     function findFailedItem(item) {
-        return FAILED_STATES.includes(item.state) ? item : listDependencies(item).map(findFailedItem).find(Boolean);
+        if (FAILED_STATES.includes(item.state)) {
+            return item;
+        }
+        for (const id of item.dependsOn) {
+            const dependency = findItem(id);
+            const failedItem = dependency && findFailedItem(dependency);
+            if (failedItem) {
+                return failedItem;
+            }
+        }
+        return null;
     }
 
     async function publishChanges(changedItems, { replaceAll, isAppend } = {}) {

@@ -28,9 +28,12 @@ export function selectBatch(outbox, deferredIds) {
     let batchBytes = 0;
 
     for (const item of outbox.iterateItems()) {
+        if (item.op === 'upload') {
+            continue;
+        }
         const failedItem = outbox.findFailedItem(item);
         // An exhausted item is requeued on the next contact, so it keeps its position in the order.
-        if (item.op === 'upload' || (failedItem && failedItem.state !== 'exhausted')) {
+        if (failedItem && failedItem.state !== 'exhausted') {
             continue;
         }
         const hasDependencies = outbox
