@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { isDeletedUser } from './deletion.js';
 import { MAX_PHOTO_COUNT, MAX_TEXT_LENGTH } from './limits.js';
 import { parseDecimal } from './numbers.js';
 import { createIdListSchema, createTextSchema, dateSchema, idSchema } from './validation.js';
@@ -75,9 +76,10 @@ export function countAnswers(submission) {
     return listAnswers(submission).filter(({ type, value }) => !MEDIA_TYPES.includes(type) && isFilled(value)).length;
 }
 
-/** A required signature was there on submit, so only the deletion of its author's data can have removed it. */
-export function isSignatureErased({ type, required, value }) {
-    return type === 'signature' && Boolean(required) && !value;
+/** Adds `isErased` to each of `answers`. The deletion of the `author`'s data erases any signature among them. */
+export function markErasedAnswers(answers, author) {
+    const isAuthorDeleted = Boolean(author) && isDeletedUser(author);
+    return answers.map((answer) => ({ ...answer, isErased: isAuthorDeleted && answer.type === 'signature' }));
 }
 
 function listMediaKeys(submission, type) {

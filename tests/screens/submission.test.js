@@ -34,8 +34,8 @@ test('shows the fields of the submitted version', async () => {
     await expectText('Notes');
 });
 
-test('says that a signature was erased with its author', async () => {
-    const site = await createSiteWithTemplate(server, [NOTES_FIELD, SIGNATURE_FIELD]);
+test('says that an optional signature was erased with its author', async () => {
+    const site = await createSiteWithTemplate(server, [NOTES_FIELD, { ...SIGNATURE_FIELD, required: false }]);
     const { admin, worker } = site;
     const values = { notes: 'Slab poured.', foreman: await uploadImage(worker) };
     const submission = await createSubmission(worker, site, { values });
@@ -43,7 +43,7 @@ test('says that a signature was erased with its author', async () => {
 
     await openSubmission(admin, submission);
 
-    await expectText('Erased with the author’s personal data');
+    await expectText('Any signature was erased with the author’s personal data');
 });
 
 test('a lead rejects a form with a comment', async () => {

@@ -1,4 +1,4 @@
-import { isFilled, isSignatureErased } from '@chalkline/domain/submissions';
+import { isFilled } from '@chalkline/domain/submissions';
 import { Fragment, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -56,7 +56,7 @@ function AnswerValue({ answer }) {
         );
     }
     if (!isFilled(value)) {
-        const text = isSignatureErased(answer) ? t('submissions.signatureErased') : t('submissions.noAnswer');
+        const text = answer.isErased ? t('submissions.signatureErased') : t('submissions.noAnswer');
         return <AppText secondary>{text}</AppText>;
     }
     if (type === 'photo') {

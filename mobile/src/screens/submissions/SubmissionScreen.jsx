@@ -1,6 +1,6 @@
 import { canReview } from '@chalkline/domain/permissions/reviews';
 import { isReviewed } from '@chalkline/domain/reviews';
-import { listAnswers, listAttachments } from '@chalkline/domain/submissions';
+import { listAnswers, listAttachments, markErasedAnswers } from '@chalkline/domain/submissions';
 import { useTranslation } from 'react-i18next';
 import { BottomBar } from '../../components/BottomBar';
 import { Header, LEAD_CARD_OVERLAP } from '../../components/Header';
@@ -45,6 +45,8 @@ function SubmissionActions({ submission, project }) {
 function SubmissionDetail({ submission }) {
     const { t } = useTranslation();
     const { data: project } = useProject(submission.projectId);
+    const { data: author } = useRecord('users', submission.userId);
+    const answers = markErasedAnswers(listAnswers(submission), author);
     const attachments = listAttachments(submission).map((answer) => ({
         ...answer,
         label: t(`submissions.${answer.key}`),
@@ -59,7 +61,7 @@ function SubmissionDetail({ submission }) {
             />
             <ScrollContent overlapsHeader>
                 <SubmissionSummary submission={submission} />
-                <AnswerCard title={t('submissions.answers')} answers={listAnswers(submission)} />
+                <AnswerCard title={t('submissions.answers')} answers={answers} />
                 {attachments.length > 0 && <AnswerCard title={t('submissions.attachments')} answers={attachments} />}
             </ScrollContent>
             <SubmissionActions submission={submission} project={project} />

@@ -1,4 +1,4 @@
-import { isFilled, isSignatureErased } from '@chalkline/domain/submissions';
+import { isFilled } from '@chalkline/domain/submissions';
 import { drawRule, ensureSpace, getColumns, getContentWidth } from '../../../exports/pdf/document.js';
 import {
     buildPhotoFigure,
@@ -47,7 +47,7 @@ function formatAnswer(answer, { t, formatDate, formatNumber }) {
         return value ? t('yes') : t('no');
     }
     if (!isFilled(value)) {
-        return isSignatureErased(answer) ? t('signatureErased') : t('noAnswer');
+        return answer.isErased ? t('signatureErased') : t('noAnswer');
     }
     if (type === 'number') {
         return formatNumber(value);

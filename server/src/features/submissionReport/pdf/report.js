@@ -1,4 +1,4 @@
-import { listAnswers, listAttachments } from '@chalkline/domain/submissions';
+import { listAnswers, listAttachments, markErasedAnswers } from '@chalkline/domain/submissions';
 import { drawFactGrid, drawSectionHeading } from '../../../exports/pdf/blocks.js';
 import { CHIP_HEIGHT, drawChips } from '../../../exports/pdf/chips.js';
 import { getContentWidth } from '../../../exports/pdf/document.js';
@@ -41,13 +41,13 @@ function drawReview(pdf, { submission, reviewer }) {
 // The review precedes the answers, so the first page of a rejected form cannot pass for an accepted one.
 export async function drawReport(pdf, report) {
     const { t } = pdf.localizer;
-    const { submission, imagesByKey } = report;
+    const { submission, author, imagesByKey } = report;
     drawTitleBlock(pdf);
     drawFactGrid(pdf, listFacts(report, pdf.localizer), FACT_COLUMN_COUNT);
     drawReview(pdf, report);
 
     drawSectionHeading(pdf, t('answers'));
-    await drawAnswers(pdf, listAnswers(submission), imagesByKey);
+    await drawAnswers(pdf, markErasedAnswers(listAnswers(submission), author), imagesByKey);
 
     const attachments = listAttachments(submission).map((answer) => ({ ...answer, label: t(answer.key) }));
     if (attachments.length > 0) {
