@@ -1,5 +1,6 @@
 import { margins } from './theme.js';
 
+const ALIGNMENT_FACTORS = { left: 0, center: 0.5, right: 1 };
 const SYMBOL_REPLACEMENTS = { '≤': '<=', '≥': '>=', '≠': '!=', '≈': '~', '→': '->', '←': '<-', '↔': '<->', '⌀': 'Ø' };
 const SYMBOL_PATTERN = new RegExp(`[${Object.keys(SYMBOL_REPLACEMENTS).join('')}]`, 'g');
 
@@ -25,14 +26,25 @@ export function measureTextWidth({ document }, text, style) {
     return document.font(style.font).fontSize(style.size).widthOfString(toInlineText(text));
 }
 
-export function measureTextHeight({ document }, text, style, width) {
-    return document.font(style.font).fontSize(style.size).heightOfString(toInlineText(text), { width });
+// Most texts fit on one line, and skipping PDFKit's line wrapper for those halves a report's time.
+export function measureTextHeight(pdf, text, style, width) {
+    return measureTextWidth(pdf, text, style) <= width
+        ? pdf.document.currentLineHeight(true)
+        : pdf.document.heightOfString(toInlineText(text), { width });
 }
 
 /** Draws wrapped text into a box. It never breaks the page: text beyond `height` ends in an ellipsis. */
-export function drawText(pdf, text, style, { x, y, width, height = pdf.document.page.height, align }) {
+export function drawText(pdf, text, style, { x, y, width, height = pdf.document.page.height, align = 'left' }) {
+    const { document } = pdf;
+    const inlineText = toInlineText(text);
     applyTextStyle(pdf, style);
-    pdf.document.text(toInlineText(text), x, y, { width, height, align, ellipsis: true });
+    const freeWidth = width - document.widthOfString(inlineText);
+    if (freeWidth >= 0) {
+        document.text(inlineText, x + freeWidth * ALIGNMENT_FACTORS[align], y, { lineBreak: false });
+        document.y = y + document.currentLineHeight(true);
+    } else {
+        document.text(inlineText, x, y, { width, height, align, ellipsis: true });
+    }
 }
 
 /** Draws one line, which ends in an ellipsis when `text` is wider than `box.width`. */

@@ -1,11 +1,12 @@
 import { createRequire } from 'node:module';
+import { openSync } from 'fontkit';
 
 const require = createRequire(import.meta.url);
 
-// Noto Sans covers Latin, Greek and Cyrillic.
+// Noto Sans covers Latin, Greek and Cyrillic. All documents share the parsed fonts.
 export const fonts = {
-    regular: require.resolve('@expo-google-fonts/noto-sans/400Regular/NotoSans_400Regular.ttf'),
-    semibold: require.resolve('@expo-google-fonts/noto-sans/600SemiBold/NotoSans_600SemiBold.ttf'),
+    regular: openSync(require.resolve('@expo-google-fonts/noto-sans/400Regular/NotoSans_400Regular.ttf')),
+    semibold: openSync(require.resolve('@expo-google-fonts/noto-sans/600SemiBold/NotoSans_600SemiBold.ttf')),
 };
 
 export const colors = {

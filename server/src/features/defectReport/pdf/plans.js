@@ -1,4 +1,5 @@
 import { DEFECT_STATUSES } from '@chalkline/domain/defects';
+import pLimit from 'p-limit';
 import { drawSectionHeading } from '../../../exports/pdf/blocks.js';
 import { CHIP_HEIGHT, drawChips } from '../../../exports/pdf/chips.js';
 import { addPage, getContentWidth, getRemainingHeight } from '../../../exports/pdf/document.js';
@@ -53,11 +54,22 @@ function drawPlanPage(pdf, plan, image, defects) {
     defects.forEach((defect) => drawPin(pdf, defect, box));
 }
 
+/** Starts to resize the plans, one at a time and off the main thread. Returns plan id → promise of JPEG bytes. */
+export function startResizingPlans({ imageReader }, plans) {
+    const limitConcurrency = pLimit(1);
+    return new Map(
+        plans.map(({ id, storageKey }) => [
+            id,
+            limitConcurrency(() => imageReader.readResizedOriginal(storageKey, PLAN_EDGE_PX)),
+        ]),
+    );
+}
+
 /** Draws one page for each plan. Returns the embedded images by plan id, which the excerpts reuse. */
-export async function drawPlanPages(pdf, { plans, defects }) {
+export async function drawPlanPages(pdf, { plans, defects }, resizedPlans) {
     const planImages = new Map();
     for (const plan of plans) {
-        const bytes = await pdf.imageReader.readResizedOriginal(plan.storageKey, PLAN_EDGE_PX);
+        const bytes = await resizedPlans.get(plan.id);
         const image = bytes && pdf.document.openImage(bytes);
         const pinnedDefects = defects.filter((defect) => defect.plan?.id === plan.id);
         drawPlanPage(pdf, plan, image, pinnedDefects);

@@ -3,7 +3,7 @@ import { addPage } from '../../../exports/pdf/document.js';
 import { drawParagraph } from '../../../exports/pdf/text.js';
 import { spacing, textStyles } from '../../../exports/pdf/theme.js';
 import { drawDefects } from './defect.js';
-import { drawPlanPages } from './plans.js';
+import { drawPlanPages, startResizingPlans } from './plans.js';
 import { drawSummary } from './summary.js';
 
 const STATEMENT_HEIGHT = 40;
@@ -21,9 +21,10 @@ function drawSignatures(pdf, { organization, project, issuedAt }) {
 }
 
 export async function drawReport(pdf, report) {
+    const resizedPlans = startResizingPlans(pdf, report.plans);
     await drawSummary(pdf, report);
     if (report.defects.length > 0) {
-        const planImages = await drawPlanPages(pdf, report);
+        const planImages = await drawPlanPages(pdf, report, resizedPlans);
         addPage(pdf);
         drawSectionHeading(pdf, pdf.localizer.t('details'));
         await drawDefects(pdf, report.defects, planImages);
