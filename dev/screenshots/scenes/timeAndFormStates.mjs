@@ -31,6 +31,7 @@ defineScene('time and forms before the first sync', async (app) => {
     await app.submitSignIn(LOGINS.admin.identifier, DEMO_PASSWORD);
     await captureScreens(app, 'loading');
     await app.setOffline(true);
+    await app.page.unroute('**/sync*');
     await captureScreens(app, 'unreachable');
 });
 
