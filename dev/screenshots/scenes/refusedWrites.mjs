@@ -1,14 +1,9 @@
 import { LOGINS } from '../../demo/logins.mjs';
+import { refuseWrites } from '../refusals.mjs';
 import { defineScene } from '../scene.mjs';
 
 const PROJECT_NAME = 'Refurbishment of the Friedrich-Ebert comprehensive school, second phase';
 const APPOINTMENT_TITLE = 'Handover of the scaffolding with the safety coordinator and the client';
-
-function refuseWrites(route) {
-    const { items } = route.request().postDataJSON();
-    const results = items.map(({ id }) => ({ id, status: 403, error: { code: 'forbidden' } }));
-    return route.fulfill({ json: { results }, headers: { 'Access-Control-Allow-Origin': '*' } });
-}
 
 defineScene('a first project with long names, waiting and then refused', async (app) => {
     await app.signIn(LOGINS.emptyAdmin);
@@ -32,7 +27,7 @@ defineScene('a first project with long names, waiting and then refused', async (
     await app.pressControl(app.t('common.save'));
     await app.expectText(app.t('appointments.saved'));
 
-    await app.page.route('**/outbox', refuseWrites);
+    await refuseWrites(app, 403, { code: 'forbidden' });
     await app.setOffline(false);
     await app.expectText(app.t('errors.codes.forbidden'));
     await app.openPath('/');

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { PeopleSheet } from '../../components/PeopleSheet';
 import { SelectBox } from '../../components/SelectBox';
 import { useUsers } from '../../hooks/useUsers';
 import { summarizeNames } from '../../utils/text';
+import { MemberSheet } from '../projects/MemberSheet';
 
 export function AttendeesInput({ label, project, value, onChange }) {
     const { t } = useTranslation();
@@ -18,12 +18,9 @@ export function AttendeesInput({ label, project, value, onChange }) {
                 onPress={() => setIsOpen(true)}
             />
             {isOpen && (
-                <PeopleSheet
+                <MemberSheet
                     title={label}
-                    // A former member stays listed while selected, so that they can be removed.
-                    users={users.filter(
-                        ({ id, active }) => value.includes(id) || (active && project.memberIds.includes(id)),
-                    )}
+                    project={project}
                     selectedIds={value}
                     onChange={onChange}
                     onClose={() => setIsOpen(false)}

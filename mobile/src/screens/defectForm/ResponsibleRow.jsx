@@ -2,9 +2,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FormField } from '../../components/form/FormField';
 import { ListRow } from '../../components/ListRow';
-import { PeopleSheet } from '../../components/PeopleSheet';
 import { useUsers } from '../../hooks/useUsers';
 import { summarizeNames } from '../../utils/text';
+import { MemberSheet } from '../projects/MemberSheet';
 
 export function ResponsibleRow({ control, project }) {
     const { t } = useTranslation();
@@ -26,12 +26,9 @@ export function ResponsibleRow({ control, project }) {
                         onPress={() => setIsOpen(true)}
                     />
                     {isOpen && (
-                        <PeopleSheet
+                        <MemberSheet
                             title={label}
-                            // A former member stays listed while selected, so that they can be unassigned.
-                            users={users.filter(
-                                ({ id, active }) => value.includes(id) || (active && project.memberIds.includes(id)),
-                            )}
+                            project={project}
                             selectedIds={value}
                             onChange={onChange}
                             onClose={() => setIsOpen(false)}

@@ -41,14 +41,19 @@ function NoTemplates() {
 function TemplateRows({ rows }) {
     const { t } = useTranslation();
     const { data: projects } = useProjects();
+    const [rowLimit, setRowLimit] = useState(SEARCH_THRESHOLD);
     if (projects?.every(({ status }) => status === 'completed')) {
         return <NoProjectState title={t('forms.start.noProject.title')} message={t('forms.start.noProject.message')} />;
     }
     return (
         <>
-            <SectionHeader title={t('forms.start.title')} />
+            <SectionHeader
+                title={t('forms.start.title')}
+                actionLabel={t('common.seeAll')}
+                onAction={rows.length > rowLimit ? () => setRowLimit(Infinity) : undefined}
+            />
             <RowGroup>
-                {rows.map(({ id, ...rowProps }) => (
+                {rows.slice(0, rowLimit).map(({ id, ...rowProps }) => (
                     <ListRow key={id} {...rowProps} />
                 ))}
             </RowGroup>

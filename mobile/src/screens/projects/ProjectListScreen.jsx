@@ -11,9 +11,9 @@ import { PillRow } from '../../components/PillRow';
 import { RecordList } from '../../components/RecordList';
 import { Screen } from '../../components/Screen';
 import { SearchField } from '../../components/SearchField';
-import { useAction } from '../../hooks/useAction';
 import { useProjects } from '../../hooks/useProjects';
-import { useCurrentUser, useWorkspace } from '../../hooks/useWorkspace';
+import { useCurrentUser } from '../../hooks/useWorkspace';
+import { NoProjectState } from './NoProjectState';
 import { ProjectCard } from './ProjectCard';
 
 const STATUS_FILTERS = ['current', 'active', 'planned', 'paused', 'completed'];
@@ -22,26 +22,6 @@ const DEFAULT_FILTER = { status: 'current', searchText: '' };
 function matchesFilter(project, { status, searchText }) {
     const hasStatus = status === 'current' ? project.status !== 'completed' : project.status === status;
     return hasStatus && matchesSearch(searchText, [project.name, project.number, project.address, project.client]);
-}
-
-function NoProjects({ onCreate }) {
-    const { t } = useTranslation();
-    const syncNow = useAction(useWorkspace().sync.syncNow);
-    const action = onCreate
-        ? { label: t('projects.empty.create'), icon: 'plus', onPress: onCreate }
-        : {
-              label: t('projects.empty.checkAgain'),
-              icon: 'refresh-cw',
-              isBusy: syncNow.isPending,
-              onPress: () => syncNow.run(),
-          };
-    return (
-        <EmptyState
-            title={t('projects.empty.title')}
-            message={onCreate ? t('projects.empty.adminMessage') : t('projects.empty.message')}
-            action={action}
-        />
-    );
 }
 
 function NoMatches({ projects, filter, onFilterChange }) {
@@ -119,7 +99,7 @@ export function ProjectListScreen({ navigation }) {
                     hasProjects ? (
                         <NoMatches projects={query.data} filter={filter} onFilterChange={setFilter} />
                     ) : (
-                        <NoProjects onCreate={openNewProject} />
+                        <NoProjectState message={t('projects.empty.message')} />
                     )
                 }
             />
