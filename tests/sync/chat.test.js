@@ -1,4 +1,5 @@
 import { useChannelWrites } from '@chalkline/mobile/src/hooks/useChannels';
+import { useMessageWrites } from '@chalkline/mobile/src/hooks/useMessageWrites';
 import { countUnreadMessages, findChannel } from '@chalkline/mobile/src/storage/queries/channels';
 import { buildMessagePayload, createMessage, listMessageTexts } from '@chalkline/server/test/support/chatFixtures';
 import { createSite } from '@chalkline/server/test/support/fixtures';
@@ -16,7 +17,7 @@ import {
     restartPhone,
     saveWrites,
 } from './support/actions';
-import { createDeferred, interceptRoute } from './support/faults';
+import { createDeferred, dropResponse, interceptRoute } from './support/faults';
 import { countRequests, findRecord, listErrorCodes, listItems, listRecords } from './support/inspection';
 
 const HEARTBEAT_INTERVAL_MS = 25_000;
@@ -264,4 +265,18 @@ test('a project that is created offline has a working channel', async () => {
 
     expect(await listMessageTexts(admin, channelId)).toEqual(['Welcome']);
     expect((await admin.getJson(`/channel-states/${channelId}`)).muted).toBe(true);
+});
+
+test('deletes a discarded message that had arrived without its response', async () => {
+    const { phone, lead, project } = await createSiteWithPhone();
+    const payload = buildMessagePayload(project.id);
+    interceptRoute(phone, 'POST /outbox', dropResponse);
+    await saveWrites(phone, [{ op: 'create', collection: 'messages', docId: payload.clientId, payload }]);
+
+    await renderWorkspaceHook(phone, useMessageWrites).deleteMessage({ id: payload.clientId });
+    await reconnectPhone(phone);
+    await phone.syncNow();
+
+    expect(await lead.listRecords('/messages')).toEqual([]);
+    expect(listItems(phone)).toEqual([]);
 });

@@ -13,7 +13,7 @@ function findDiscardableCreate(outbox, id) {
         .listDependencies(create)
         .some(({ op, state }) => op === 'upload' && state !== 'uploaded');
     const isNeeded = includeDependents(outbox.listItems(), [create]).some(({ docId }) => docId !== id);
-    return (awaitsUpload || outbox.findFailedItem(create)) && !isNeeded ? create : null;
+    return (awaitsUpload || outbox.findFailedItem(create)?.state === 'refused') && !isNeeded ? create : null;
 }
 
 export function useFileItemWrites() {

@@ -33,7 +33,9 @@ export function useMessageWrites() {
     /** Takes an unsent message out of the Outbox, and deletes a sent one for everyone. */
     function deleteMessage({ id }) {
         const items = outbox.listItems().filter(({ docId }) => docId === id);
-        return items.length > 0
+        // An attempt without an answer may have arrived.
+        const mayHaveArrived = items.some(({ state, attempts }) => state !== 'refused' && attempts > 0);
+        return items.length > 0 && !mayHaveArrived
             ? workspace.discardChange({ items })
             : saveWrites([{ op: 'delete', collection: 'messages', docId: id }]);
     }

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { useDefectProgress } from '@chalkline/mobile/src/hooks/useDefectProgress';
 import { useDefectWrites } from '@chalkline/mobile/src/hooks/useDefectWrites';
+import { RuntimeContext } from '@chalkline/mobile/src/hooks/useRuntime';
 import { WorkspaceContext } from '@chalkline/mobile/src/hooks/useWorkspace';
 import { buildNotePayload, createJpeg, createSite } from '@chalkline/server/test/support/fixtures';
 import { renderHook } from '@testing-library/react-native';
@@ -71,7 +72,12 @@ export async function buildDocumentWrite(phone, project, extension = 'txt') {
 }
 
 export function renderWorkspaceHook(phone, useHook) {
-    const wrapper = ({ children }) => createElement(WorkspaceContext, { value: phone.getWorkspace() }, children);
+    const wrapper = ({ children }) =>
+        createElement(
+            RuntimeContext,
+            { value: phone.runtime },
+            createElement(WorkspaceContext, { value: phone.getWorkspace() }, children),
+        );
     return renderHook(useHook, { wrapper }).result.current;
 }
 

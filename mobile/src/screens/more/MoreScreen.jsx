@@ -9,7 +9,7 @@ import { ScrollContent } from '../../components/ScrollContent';
 import { SectionHeader } from '../../components/SectionHeader';
 import { useCurrentUser } from '../../hooks/useWorkspace';
 import { LanguageRow } from '../account/LanguageRow';
-import { SyncStatusRow } from '../sync/SyncStatusRow';
+import { SyncNowRow, SyncStatusRow } from '../sync/SyncStatusRow';
 import { UserSummaryCard } from '../users/UserSummaryCard';
 import { AdminSection } from './AdminSection';
 import { SignOutSheet } from './SignOutSheet';
@@ -27,6 +27,7 @@ export function MoreScreen({ navigation }) {
                 <UserSummaryCard user={user} onPress={openProfile} />
                 <RowGroup>
                     <SyncStatusRow />
+                    <SyncNowRow />
                     <LanguageRow />
                 </RowGroup>
                 {canManageUsers(user) && <AdminSection />}

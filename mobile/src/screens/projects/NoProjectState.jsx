@@ -2,15 +2,15 @@ import { canManageProjects } from '@chalkline/domain/permissions/projects';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/EmptyState';
-import { useAction } from '../../hooks/useAction';
-import { useCurrentUser, useWorkspace } from '../../hooks/useWorkspace';
+import { useCurrentUser } from '../../hooks/useWorkspace';
+import { useSyncNow } from '../sync/useSyncNow';
 
 /** An EmptyState for a screen that needs a project. An admin can create one, and anyone else can check again. */
 export function NoProjectState({ message, ...stateProps }) {
     const { t } = useTranslation();
     const navigation = useNavigation();
     const canCreate = canManageProjects(useCurrentUser());
-    const syncNow = useAction(useWorkspace().sync.syncNow);
+    const syncNow = useSyncNow();
     const createAction = {
         label: t('projects.empty.create'),
         icon: 'plus',

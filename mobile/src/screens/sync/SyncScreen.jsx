@@ -9,24 +9,15 @@ import { SummaryCard } from '../../components/SummaryCard';
 import { spacing } from '../../constants/theme';
 import { useAction } from '../../hooks/useAction';
 import { useSyncState, useWorkspace } from '../../hooks/useWorkspace';
-import { describeError } from '../../i18n/errorText';
-import { showError } from '../../utils/feedback';
 import { FailedChangeCard } from './FailedChangeCard';
+import { useSyncNow } from './useSyncNow';
 import { useSyncSummary } from './useSyncSummary';
 import { WaitingChangeCard } from './WaitingChangeCard';
 
 function SyncSummaryCard() {
     const { t } = useTranslation();
-    const { sync, syncStore } = useWorkspace();
     const { icon, tone, title, message, lastSyncText } = useSyncSummary();
-
-    const syncNow = useAction(async () => {
-        await sync.syncNow();
-        const { lastError } = syncStore.getState();
-        if (lastError) {
-            showError(describeError(t, lastError));
-        }
-    });
+    const syncNow = useSyncNow();
 
     return (
         <SummaryCard icon={icon} tone={tone} title={title} message={`${message}\n${lastSyncText}`}>
