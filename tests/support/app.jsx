@@ -41,15 +41,23 @@ export async function restartApp(phone) {
     await screen.findAllByRole('heading');
 }
 
-/** Waits for the enabled control with this accessible `name`, and presses the topmost one. */
-export async function pressControl(name, role = 'button') {
-    const controls = await screen.findAllByRole(role, { name, disabled: false }, WAIT_OPTIONS);
-    await act(async () => fireEvent.press(controls.at(-1)));
+// A screen that finishes loading replaces its controls, and an event on a replaced one is lost. So the query is
+// repeated in the same tick as the event.
+async function fireOnTopmost(getElements, fire) {
+    await waitFor(getElements, WAIT_OPTIONS);
+    await act(async () => fire(getElements().at(-1)));
 }
 
-export async function fillField(label, text) {
-    const inputs = await screen.findAllByLabelText(label, {}, WAIT_OPTIONS);
-    await act(async () => fireEvent.changeText(inputs.at(-1), text));
+/** Waits for the enabled control with this accessible `name`, and presses the topmost one. */
+export function pressControl(name, role = 'button') {
+    return fireOnTopmost(() => screen.getAllByRole(role, { name, disabled: false }), fireEvent.press);
+}
+
+export function fillField(label, text) {
+    return fireOnTopmost(
+        () => screen.getAllByLabelText(label),
+        (input) => fireEvent.changeText(input, text),
+    );
 }
 
 export async function expectText(text) {
