@@ -3,9 +3,8 @@ import { getObjectName } from '../media/mediaObjects.js';
 
 /** Reads an organization's images as JPEG bytes. An unreadable image is logged and yields null. */
 export function createImageReader({ mediaStore, logger }, orgId) {
-    async function readObject(storageKey, variant) {
-        const stream = await mediaStore.openObject(getObjectName(orgId, storageKey, variant));
-        return Buffer.concat(await stream.toArray());
+    function readObject(storageKey, variant) {
+        return mediaStore.readObject(getObjectName(orgId, storageKey, variant));
     }
 
     async function resizeOriginal(storageKey, edgePx) {

@@ -1,5 +1,5 @@
 import { accessSync, constants, createWriteStream, mkdirSync } from 'node:fs';
-import { mkdir, open, rename, rm, stat } from 'node:fs/promises';
+import { mkdir, open, readFile, rename, rm, stat } from 'node:fs/promises';
 import path from 'node:path';
 import { pipeline } from 'node:stream/promises';
 
@@ -31,6 +31,10 @@ export function createDirectoryStore(rootDirectory) {
         async openObject(name, range) {
             const file = await open(getPath(name));
             return file.createReadStream(range);
+        },
+
+        readObject(name) {
+            return readFile(getPath(name));
         },
 
         deleteObject(name) {

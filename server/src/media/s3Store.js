@@ -1,3 +1,4 @@
+import { buffer } from 'node:stream/consumers';
 import {
     DeleteObjectCommand,
     GetObjectCommand,
@@ -42,6 +43,10 @@ export async function openS3Store({ bucket, endpoint, region, accessKeyId, secre
         async openObject(name, range) {
             const rangeHeader = range && `bytes=${range.start}-${range.end}`;
             return (await client.send(new GetObjectCommand({ Bucket: bucket, Key: name, Range: rangeHeader }))).Body;
+        },
+
+        async readObject(name) {
+            return buffer((await client.send(new GetObjectCommand({ Bucket: bucket, Key: name }))).Body);
         },
 
         async deleteObject(name) {

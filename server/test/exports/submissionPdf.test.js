@@ -112,7 +112,9 @@ test('says that a signature was erased with its author', async () => {
     const { id } = await createSubmission(site.worker, site, { values: { foreman: await uploadImage(site.worker) } });
     await anonymizeWorker(site);
 
-    expect(await downloadText(site.lead, { id })).toContain('Foreman Any signature was erased with the author’s personal data');
+    expect(await downloadText(site.lead, { id })).toContain(
+        'Foreman Any signature was erased with the author’s personal data',
+    );
 });
 
 test('draws a placeholder for a photo that was erased as a signature', async () => {

@@ -1,6 +1,6 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 import { Readable } from 'node:stream';
-import { buffer, text } from 'node:stream/consumers';
+import { text } from 'node:stream/consumers';
 
 /** Defines the tests that every media store must pass. */
 export function testMediaStoreContract(getStore) {
@@ -16,7 +16,7 @@ export function testMediaStoreContract(getStore) {
         const bytes = randomBytes(20 * 1024 ** 2);
         const name = await putBytes(bytes);
 
-        const storedBytes = await buffer(await getStore().openObject(name));
+        const storedBytes = await getStore().readObject(name);
 
         expect(storedBytes.equals(bytes)).toBe(true);
     });

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useAction } from '../../hooks/useAction';
 import { Banner } from '../Banner';
 import { ConfirmSheet } from '../ConfirmSheet';
-import { useAction } from '../../hooks/useAction';
 
 export function DraftNotice({ onDiscard }) {
     const { t } = useTranslation();

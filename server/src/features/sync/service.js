@@ -11,6 +11,8 @@ const sources = [tombstones, ...collections];
 
 export const SOURCE_NAMES = sources.map(({ name }) => name);
 
+const EMPTY_LISTS = Object.fromEntries(collections.map(({ name }) => [name, []]));
+
 function createFirstPosition(actor, since) {
     const until = actor.organizationClock;
     const isReset = needsReset(actor, since);
@@ -26,8 +28,9 @@ async function listSourcesToRead(transaction, actor, position, { since, grantedP
     return sources.slice(SOURCE_NAMES.indexOf(position.source));
 }
 
-function createEmptyLists() {
-    return Object.fromEntries(collections.map(({ name }) => [name, []]));
+function groupRemovedIds(rows) {
+    const listIds = (name) => rows.filter(({ collection }) => collection === name).map(({ recordId }) => recordId);
+    return Object.fromEntries(collections.map(({ name }) => [name, listIds(name)]));
 }
 
 /** Reads up to `limit` changes and removals. `nextPosition` is where the next page starts, or null on the last. */
@@ -35,8 +38,8 @@ export async function readSyncPage(transaction, actor, { since: requestedSince, 
     const position = cursor ?? createFirstPosition(actor, requestedSince);
     const since = position.isReset ? undefined : requestedSince;
     const page = {
-        changes: createEmptyLists(),
-        removed: createEmptyLists(),
+        changes: { ...EMPTY_LISTS },
+        removed: EMPTY_LISTS,
         projectIds: actor.projects.map(({ id }) => id),
         reset: position.isReset && !cursor,
         nextSince: position.until,
@@ -53,7 +56,7 @@ export async function readSyncPage(transaction, actor, { since: requestedSince, 
         const after = source.name === position.source ? position.after : null;
         const rows = await listChangedRows(transaction, actor, source, { ...range, after, limit: remainingCount });
         if (source === tombstones) {
-            rows.forEach((row) => page.removed[row.collection].push(row.recordId));
+            page.removed = groupRemovedIds(rows);
         } else {
             page.changes[source.name] = toRecords(source, rows);
         }
