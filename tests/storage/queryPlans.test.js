@@ -75,7 +75,7 @@ test.each([
     { read: listPinnedDefects, expected: 'defects_by_plan (collection=? AND project_id=? AND <expr>=?)' },
     { read: countOpenDefectsByUser, expected: 'project_id=?' },
     { read: listSubmissions, expected: 'submissions_by_project (collection=? AND project_id=? AND <expr>=?)' },
-    { read: listTeamHours, expected: 'time_entries_by_start (collection=? AND <expr>>? AND <expr><?)' },
+    { read: listTeamHours, expected: 'time_entries_by_user (collection=? AND <expr>=? AND <expr>>? AND <expr><?)' },
     { read: findRequestOptions, expected: 'time_entries_by_user (collection=? AND <expr>=?)' },
 ])('$read.name searches the records through an index', async ({ read, expected }) => {
     expect(await explainQueries(({ records }) => read(records, PARAMS))).toContain(expected);

@@ -12,7 +12,7 @@ import { RecordList } from '../../components/RecordList';
 import { Screen } from '../../components/Screen';
 import { SummaryCard } from '../../components/SummaryCard';
 import { spacing } from '../../constants/theme';
-import { useTeamHours } from '../../hooks/useTeamHours';
+import { useTeamHours, useTeamMembers } from '../../hooks/useTeamHours';
 import { useSyncState } from '../../hooks/useWorkspace';
 import { PeriodStepper } from '../time/PeriodStepper';
 import { usePeriod } from '../time/usePeriod';
@@ -20,18 +20,21 @@ import { TeamMemberCard } from './TeamMemberCard';
 
 const PERIOD_GETTERS = { week: getWeek, month: getMonth };
 
-/** `members` is undefined while they load. */
-function TeamSummary({ period, members, isCurrent, onChange }) {
+function TeamSummary({ period, isCurrent, onChange }) {
     const { t } = useTranslation();
+    const { data: members } = useTeamMembers(period);
     const hasSynced = useSyncState((state) => state.lastSyncAt !== null);
     const isLoaded = hasSynced && Boolean(members);
-    const totalMinutes = isLoaded ? members.reduce((sum, { totals }) => sum + totals.workMinutes, 0) : null;
     return (
         <Card lead style={styles.card}>
-            <PeriodStepper period={period} totalMinutes={totalMinutes} onChange={onChange} />
+            <PeriodStepper
+                period={period}
+                title={isLoaded ? t('team.people', { count: members.length }) : null}
+                onChange={onChange}
+            />
             {isLoaded && isCurrent && (
                 <AppText variant="caption" secondary centered>
-                    {t('team.clockedIn', { count: members.filter(({ openEntry }) => openEntry).length })}
+                    {t('team.clockedIn', { count: members.filter(({ openEntryId }) => openEntryId).length })}
                 </AppText>
             )}
         </Card>
@@ -47,7 +50,7 @@ export function TeamSection({ renderHeader }) {
 
     const header = (
         <>
-            <TeamSummary period={period} members={query.data} isCurrent={isCurrent} onChange={selectDate} />
+            <TeamSummary period={period} isCurrent={isCurrent} onChange={selectDate} />
             <View style={styles.toolbar}>
                 <PillRow wrap>
                     {Object.keys(PERIOD_GETTERS).map((name) => (

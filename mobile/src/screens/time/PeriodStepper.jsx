@@ -6,10 +6,10 @@ import { IconButton } from '../../components/IconButton';
 import { colors, radii, spacing } from '../../constants/theme';
 import { useFormatters } from '../../hooks/useFormatters';
 
-/** Names a week or month above its total, null while unknown. `onChange` receives a day of the adjacent period. */
-export function PeriodStepper({ period, totalMinutes, onChange }) {
+/** Names a week or month above a `title`, null while unknown. `onChange` receives a day of the adjacent period. */
+export function PeriodStepper({ period, title, onChange }) {
     const { t } = useTranslation();
-    const { formatPeriod, formatDuration } = useFormatters();
+    const { formatPeriod } = useFormatters();
     const buttonProps = { color: colors.text, fill: colors.fill, style: styles.button };
     return (
         <View style={styles.row}>
@@ -24,7 +24,7 @@ export function PeriodStepper({ period, totalMinutes, onChange }) {
                     {formatPeriod(period)}
                 </AppText>
                 <AppText variant="title" centered numberOfLines={1} adjustsFontSizeToFit>
-                    {totalMinutes === null ? '–' : formatDuration(totalMinutes)}
+                    {title ?? '–'}
                 </AppText>
             </View>
             <IconButton

@@ -64,7 +64,11 @@ export function WeekSummary({ week, entries, hasError, onChange }) {
     const scaleMinutes = Math.max(MIN_SCALE_MINUTES, ...days.map((day) => day.workMinutes + day.absenceMinutes));
     return (
         <Card lead style={styles.card}>
-            <PeriodStepper period={week} totalMinutes={entries && hasSynced ? workMinutes : null} onChange={onChange} />
+            <PeriodStepper
+                period={week}
+                title={entries && hasSynced ? formatDuration(workMinutes) : null}
+                onChange={onChange}
+            />
             {!hasError && entries?.length !== 0 && (
                 <View style={styles.days}>
                     {days.map((day) => (
