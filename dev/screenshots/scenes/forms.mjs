@@ -168,7 +168,7 @@ defineScene('forms for an admin', async (app) => {
     await app.openProject('Hall 3', 'forms');
     await app.capture('forms-project');
     await app.pressControl(app.t('common.back'));
-    await app.openProject('Harbour Quarter', 'forms');
+    await app.openProject('Harbour Quarter, Block B', 'forms');
     await app.pressControl(app.t('approvals.status.rejected'));
     await app.capture('forms-no-status-match');
     await app.pressControl(app.t('common.back'));
