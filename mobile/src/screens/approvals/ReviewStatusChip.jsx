@@ -1,3 +1,4 @@
+import { isReviewed } from '@chalkline/domain/reviews';
 import { useTranslation } from 'react-i18next';
 import { Chip } from '../../components/Chip';
 
@@ -8,7 +9,11 @@ const STATUS_STYLES = {
     rejected: { icon: 'x-circle', tone: 'red' },
 };
 
-export function ReviewStatusChip({ status }) {
+/** Omitted beside "Not sent", where "Submitted" would claim that the reviewer has the record. */
+export function ReviewStatusChip({ record }) {
     const { t } = useTranslation();
-    return <Chip label={t(`approvals.status.${status}`)} {...STATUS_STYLES[status]} />;
+    if (record.syncState === 'failed' && !isReviewed(record)) {
+        return null;
+    }
+    return <Chip label={t(`approvals.status.${record.status}`)} {...STATUS_STYLES[record.status]} />;
 }

@@ -28,7 +28,7 @@ export function SubmissionCard({ submission, showsAuthor }) {
                     </AppText>
                     <SyncCaption syncState={submission.syncState} details={details} />
                     <View style={styles.status}>
-                        <ReviewStatusChip status={submission.status} />
+                        <ReviewStatusChip record={submission} />
                     </View>
                 </View>
                 <Icon name="chevron-right" />

@@ -17,7 +17,7 @@ export function SubmissionSummary({ submission }) {
     return (
         <Card lead>
             <View style={styles.statusRow}>
-                <ReviewStatusChip status={submission.status} />
+                <ReviewStatusChip record={submission} />
                 <AppText variant="caption" secondary>
                     {t('templates.version', { version: submission.templateVersion })}
                 </AppText>

@@ -27,7 +27,7 @@ export function RequestCard({ group }) {
                         <AppText variant="cardTitle" numberOfLines={1} style={styles.title}>
                             {title}
                         </AppText>
-                        <ReviewStatusChip status={request.status} />
+                        <ReviewStatusChip record={request} />
                     </View>
                     <AppText variant="caption" secondary>
                         {joinDetails([dateText, dayCountText ?? timeText])}

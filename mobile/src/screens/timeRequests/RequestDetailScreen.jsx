@@ -35,7 +35,7 @@ function RequestSummary({ group }) {
                 <AppText variant="heading" style={styles.title}>
                     {request.type === 'absence' ? title : dateText}
                 </AppText>
-                <ReviewStatusChip status={request.status} />
+                <ReviewStatusChip record={request} />
             </View>
             <RequestTimes group={group} />
             {group.overlappingEntry && <OverlapWarning entry={group.overlappingEntry} />}
