@@ -2,7 +2,6 @@ import { ApiError } from '@chalkline/domain/errors';
 import { hasCoordinates } from '@chalkline/domain/geofence';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
-import { getClockStore } from '../stores/clockStore';
 import { playTapHaptic, showSuccess } from '../utils/feedback';
 import { saveBreakEnd, saveBreakStart, saveClockIn, saveClockOut, saveProjectSwitch } from './clockWrites';
 import { useAction } from './useAction';
@@ -11,7 +10,7 @@ import { useServices } from './useRuntime';
 import { useWorkspace } from './useWorkspace';
 
 export function useClockStore() {
-    return getClockStore(useWorkspace());
+    return useWorkspace().clockStore;
 }
 
 export function useClockState(selector) {

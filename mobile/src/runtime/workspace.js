@@ -6,6 +6,7 @@ import { openOutbox } from '../storage/outbox';
 import { openRecordStore } from '../storage/recordStore';
 import { migrateDatabase } from '../storage/schema';
 import { createUnsentMedia } from '../storage/unsentMedia';
+import { createClockStore } from '../stores/clockStore';
 import { createProfileStore, getProfileKey } from '../stores/profileStore';
 import { createSyncStore } from '../stores/syncStore';
 import { openServerClock } from '../sync/serverClock';
@@ -88,6 +89,7 @@ export async function openWorkspace(services, { client, profile, t }) {
         transfers,
         profileStore,
         syncStore,
+        clockStore: createClockStore(),
         sync,
         subscribeToRefusals: refusals.subscribe,
 
