@@ -26,7 +26,7 @@ export function measureTextWidth({ document }, text, style) {
     return document.font(style.font).fontSize(style.size).widthOfString(toInlineText(text));
 }
 
-// Most texts fit on one line, and skipping PDFKit's line wrapper for those halves a report's time.
+// Most texts fit on one line, and those skip PDFKit's line wrapper.
 export function measureTextHeight(pdf, text, style, width) {
     return measureTextWidth(pdf, text, style) <= width
         ? pdf.document.currentLineHeight(true)
