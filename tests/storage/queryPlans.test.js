@@ -51,7 +51,7 @@ async function explainQueries(read) {
     await records.saveWriteResults([{ collection: 'timeRequests', id: REQUEST.id, record: REQUEST }]);
     querySpy.mockClear();
 
-    await read({ database, records, outbox: { listItems: () => [] } });
+    await read({ database, records, outbox: { listItemsByState: () => [] } });
 
     const plans = querySpy.mock.calls.map(([sql, parameters]) => query(`EXPLAIN QUERY PLAN ${sql}`, parameters));
     return (await Promise.all(plans))

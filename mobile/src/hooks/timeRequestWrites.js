@@ -34,8 +34,8 @@ export async function saveTimeRequests(workspace, { id, payloads, createId, refu
 export async function withdrawTimeRequests({ outbox, saveWrites }, requests) {
     const ids = requests.map(({ id }) => id);
     const refusedCreates = outbox
-        .listItems()
-        .filter(({ op, docId, state }) => op === 'create' && state === 'refused' && ids.includes(docId));
+        .listItemsByState('refused')
+        .filter(({ op, docId }) => op === 'create' && ids.includes(docId));
     const deletedIds = ids.filter((id) => !refusedCreates.some(({ docId }) => docId === id));
     if (refusedCreates.length > 0) {
         await outbox.discardItems(refusedCreates);

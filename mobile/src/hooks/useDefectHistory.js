@@ -6,7 +6,7 @@ import { useWorkspace } from './useWorkspace';
 
 /** Predicts the events that the server will write for a defect's queued items. */
 async function listUnsentEvents({ records, outbox, userId }, defectId) {
-    const items = outbox.listItems().filter((item) => item.collection === 'defects' && item.docId === defectId);
+    const items = outbox.listItemsByDocId(defectId).filter((item) => item.collection === 'defects');
     let defect = await findSyncedDefect(records, defectId);
     const unsentEvents = [];
     for (const item of items) {

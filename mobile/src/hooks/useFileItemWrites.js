@@ -5,7 +5,7 @@ import { useWorkspace } from './useWorkspace';
 
 /** Returns the queued create of file item `id` if it is not on its way to the server and no other record needs it. */
 function findDiscardableCreate(outbox, id) {
-    const create = outbox.listItems().find(({ op, docId }) => op === 'create' && docId === id);
+    const create = outbox.listItemsByDocId(id).find(({ op }) => op === 'create');
     if (!create) {
         return null;
     }

@@ -32,7 +32,7 @@ export function useMessageWrites() {
 
     /** Takes an unsent message out of the Outbox, and deletes a sent one for everyone. */
     function deleteMessage({ id }) {
-        const items = outbox.listItems().filter(({ docId }) => docId === id);
+        const items = outbox.listItemsByDocId(id);
         // An attempt without an answer may have arrived.
         const mayHaveArrived = items.some(({ state, attempts }) => state !== 'refused' && attempts > 0);
         return items.length > 0 && !mayHaveArrived

@@ -123,6 +123,7 @@ export async function openOutbox({ keyValueStorage, createId }, { userId, record
         listItems,
         iterateItems,
         iterateUploads,
+        listItemsByDocId,
         listItemsByState,
         listDependencies,
         findFailedItem,

@@ -8,8 +8,8 @@ export const TIME_ENTRY_INDEXES = [
 /** Lists the Outbox items of refused clock-ins. A record's `syncState` cannot tell them from failed attempts. */
 export function listRefusedClockIns(outbox) {
     return outbox
-        .listItems()
-        .filter(({ collection, op, state }) => collection === 'timeEntries' && op === 'create' && state === 'refused');
+        .listItemsByState('refused')
+        .filter(({ collection, op }) => collection === 'timeEntries' && op === 'create');
 }
 
 function listRefusedIds(outbox) {
